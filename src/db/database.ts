@@ -1,0 +1,52 @@
+import { Mutex } from 'es-toolkit';
+
+import { migrateDatabase } from './migrations';
+import { createRepositories, type Repositories } from './repositories';
+import { runInTransaction, type SqlConnection } from './sqlConnection';
+
+type Work<Result> = (repositories: Repositories) => Promise<Result>;
+
+/**
+ * Queues all access, so that no statement runs inside another caller's transaction. `work` must
+ * not call `read` or `transact`: it would wait for itself.
+ */
+export interface Database {
+  read<Result>(work: Work<Result>): Promise<Result>;
+  transact<Result>(work: Work<Result>): Promise<Result>;
+}
+
+interface OpenDatabase {
+  connection: SqlConnection;
+  repositories: Repositories;
+}
+
+/** The first call opens and migrates the database. If that fails, the next call tries again. */
+export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
+  const mutex = new Mutex();
+  let openDatabase: OpenDatabase | undefined;
+
+  async function openAndMigrate(): Promise<OpenDatabase> {
+    const connection = await openConnection();
+    await connection.execute('PRAGMA journal_mode = WAL');
+    await migrateDatabase(connection);
+    return { connection, repositories: createRepositories(connection) };
+  }
+
+  async function runExclusive<Result>(work: (database: OpenDatabase) => Promise<Result>) {
+    await mutex.acquire();
+    try {
+      openDatabase ??= await openAndMigrate();
+      return await work(openDatabase);
+    } finally {
+      mutex.release();
+    }
+  }
+
+  return {
+    read: (work) => runExclusive(({ repositories }) => work(repositories)),
+    transact: (work) =>
+      runExclusive(({ connection, repositories }) =>
+        runInTransaction(connection, () => work(repositories)),
+      ),
+  };
+}
