@@ -1,0 +1,14 @@
+import { type Context, createContext, use } from 'react';
+
+import type { Localization } from './localization';
+
+export const LocalizationContext: Context<Localization | null> = createContext<Localization | null>(
+  null,
+);
+
+export function useLocalization(): Localization {
+  const localization = use(LocalizationContext);
+  if (localization === null)
+    throw new Error('useLocalization needs a LocalizationContext above it');
+  return localization;
+}

@@ -1,0 +1,47 @@
+import type { habit as english } from '../en/habit';
+import type { Translated } from '../translationTypes';
+
+export const habit: Translated<typeof english> = {
+  days_one: '{{count, number}} día',
+  days_other: '{{count, number}} días',
+  weeks_one: '{{count, number}} semana',
+  weeks_other: '{{count, number}} semanas',
+  minutes_one: '{{count, number}} minuto',
+  minutes_other: '{{count, number}} minutos',
+  times_one: '{{count, number}} vez',
+  times_other: '{{count, number}} veces',
+  minutesUnit: 'min',
+  currentStreak: 'Racha: {{streak}}',
+  goal: { once: 'Una vez al día', none: 'Ninguna vez', stayUnder: 'Menos de {{amount}}' },
+  schedule: {
+    daily: 'Todos los días',
+    perWeek_one: 'Una vez por semana',
+    perWeek_other: '{{count}} veces por semana',
+    cleanPerWeek_one: 'Al menos {{count}} día limpio por semana',
+    cleanPerWeek_other: 'Al menos {{count}} días limpios por semana',
+  },
+  progress: {
+    onceToday: 'Una vez hoy',
+    notDone: 'Sin hacer',
+    done: 'Hecho',
+    onTrack: 'Vas bien',
+    onTrackWith: '{{value}}, menos de {{limit}}',
+    slipped: 'Desliz',
+    slippedToday: 'Desliz hoy',
+    skipped: 'Omitido',
+    paused: 'En pausa',
+    rescued: 'Rescatado',
+    week: '{{metCount}}/{{requiredCount}} esta semana',
+  },
+  checkIn: {
+    slipped: 'Desliz',
+    markDone: 'Marcar {{name}} como hecho',
+    uncheck: 'Desmarcar {{name}}',
+    add: 'Sumar {{amount}} a {{name}}',
+    recordSlip: 'Anotar un desliz en {{name}}',
+    enterValue: 'Introducir un valor exacto',
+    recorded: '{{name}}: {{progress}}',
+  },
+  gridSummary_one: '{{name}}: {{count, number}} casilla completa',
+  gridSummary_other: '{{name}}: {{count, number}} casillas completas',
+};
