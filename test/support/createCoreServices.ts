@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Database as SqlJsDatabase } from 'sql.js';
+
+import { createSqlJsDatabase, openSqlJsConnection } from '../../dev/node/openSqlJsConnection';
+import { createDatabase } from '../../src/db/database';
+import { DEFAULT_SETTINGS, settingsSchema } from '../../src/domain/settings';
+import { createCalendarService } from '../../src/services/calendar/calendarService';
+import { createEventChannel } from '../../src/services/core/observable';
+import type { LifecycleStatus } from '../../src/services/core/platform';
+import { createStoredValue } from '../../src/services/core/storedValue';
+import { createHabitsService } from '../../src/services/habits/habitsService';
+import { createRecordsService } from '../../src/services/records/recordsService';
+import { TODAY } from './builders';
+
+interface CoreServicesOptions {
+  /** The database of an earlier instance, to simulate a restart. */
+  sqlite?: SqlJsDatabase;
+  now?: string;
+  timeZone?: string;
+}
+
+function createAdjustableClock(now: string, initialTimeZone: string) {
+  let instant = Date.parse(now);
+  let timeZone = initialTimeZone;
+  return {
+    getNow: () => instant,
+    getTimeZone: () => timeZone,
+    setNow: (timestamp: string) => void (instant = Date.parse(timestamp)),
+    setTimeZone: (nextTimeZone: string) => void (timeZone = nextTimeZone),
+  };
+}
+
+function createAdjustableLifecycle() {
+  const statusEvents = createEventChannel<LifecycleStatus>();
+  let status: LifecycleStatus = 'active';
+  return {
+    getStatus: () => status,
+    subscribe: statusEvents.subscribe,
+    setStatus(nextStatus: LifecycleStatus) {
+      status = nextStatus;
+      statusEvents.emit(status);
+    },
+  };
+}
+
+/** Builds and loads the calendar, records and habits services on real SQLite. No timer runs. */
+export async function createCoreServices(options: CoreServicesOptions = {}) {
+  const { now = `${TODAY}T12:00:00.000Z`, timeZone = 'UTC' } = options;
+  const sqlite = options.sqlite ?? (await createSqlJsDatabase());
+  const database = createDatabase(async () => openSqlJsConnection(sqlite));
+  const clock = createAdjustableClock(now, timeZone);
+  const lifecycle = createAdjustableLifecycle();
+  const settings = createStoredValue(database, {
+    key: 'settings',
+    schema: settingsSchema,
+    defaultValue: DEFAULT_SETTINGS,
+  });
+  const calendar = createCalendarService({ clock, lifecycle, settings });
+  const records = createRecordsService({ database, clock, calendar, createId: randomUUID });
+  const habits = createHabitsService({ records, calendar });
+  await settings.load();
+  await habits.load?.();
+
+  function getSummary(habitId: string) {
+    const summary = habits.state.getState().summariesById.get(habitId);
+    if (summary === undefined) throw new Error(`No summary has habitId ${habitId}`);
+    return summary;
+  }
+
+  return { sqlite, database, clock, lifecycle, settings, calendar, records, habits, getSummary };
+}
