@@ -4,6 +4,8 @@ import type { EntitlementStatus } from './entitlement';
 
 // What the app and the Cloud Functions exchange. Both sides import this file.
 
+export const FUNCTIONS_REGION = 'us-central1';
+
 const MAX_TOKEN_LENGTH = 32_768;
 const tokenSchema = z.string().check(z.minLength(1), z.maxLength(MAX_TOKEN_LENGTH));
 
@@ -50,6 +52,8 @@ export type CallableErrorReason =
   | 'notLinked'
   /** The caller's session belongs to an account that `deleteAccount` has removed. */
   | 'accountDeleted'
+  /** `deleteAccount` is still removing this account. Linking succeeds once it has finished. */
+  | 'deletionInProgress'
   | 'invalidRequest'
   | 'invalidProof'
   | 'invalidToken'
