@@ -181,6 +181,9 @@ export function createEntitlementService(
       }
       return result;
     },
-    manageSubscription: () => billing.manageSubscription(),
+    async manageSubscription() {
+      await billing.manageSubscription();
+      await refresh();
+    },
   };
 }
