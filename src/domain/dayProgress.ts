@@ -30,12 +30,15 @@ export interface DayProgress {
 export function getDayProgress(timeline: Timeline, day: DayIndex): DayProgress {
   const { habit } = timeline;
   const flags = getDayFlags(timeline, day);
+  const goal = getGoalOn(habit, day);
+  const value = timeline.values[day - timeline.firstDay] ?? 0;
   return {
     day,
-    goal: getGoalOn(habit, day),
-    value: timeline.values[day - timeline.firstDay] ?? 0,
+    goal,
+    value,
     isDue: isDueDay(flags),
-    isMet: (flags & DayFlag.Met) !== 0,
+    // A day outside the timeline has no Met flag, but a quit habit did not slip on it.
+    isMet: (flags & DayFlag.Met) !== 0 || (habit.mode === 'quit' && value === 0),
     isRescued: habit.mode === 'build' && (flags & DayFlag.Rescued) !== 0,
     isSkipped: (flags & DayFlag.Skipped) !== 0,
     isPaused: (flags & DayFlag.Paused) !== 0,

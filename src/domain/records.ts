@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { MAX_DATE, MIN_DATE } from './calendar';
-import { countCharacters } from './text';
+import { countCharacters, replaceLoneSurrogates } from './text';
 
 export const LIMITS = {
   nameLength: 40,
@@ -28,7 +28,9 @@ function createTextSchema(minLength: number, maxLength: number) {
     const length = countCharacters(text);
     return length >= minLength && length <= maxLength;
   };
-  return z.string(error).check(z.trim(), z.refine(hasValidLength, error));
+  return z
+    .string(error)
+    .check(z.trim(), z.overwrite(replaceLoneSurrogates), z.refine(hasValidLength, error));
 }
 
 function createEnumSchema<const Values extends readonly string[]>(values: Values) {

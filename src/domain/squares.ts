@@ -1,6 +1,6 @@
 import { type DayIndex, type DayRange, DAYS_PER_WEEK } from './calendar';
 import { isPerWeek } from './goals';
-import { DayFlag, isDueDay, type Timeline } from './timeline';
+import { DayFlag, isDueDay, isMetDay, type Timeline } from './timeline';
 
 export const Square = {
   Empty: 0,
@@ -31,7 +31,8 @@ function isWeekShortfall(timeline: Timeline, index: number): boolean {
   const sundayIndex = index - (index % DAYS_PER_WEEK) + DAYS_PER_WEEK - 1;
   let shortfall = (requiredCounts[sundayIndex] ?? 0) - (metCounts[sundayIndex] ?? 0);
   for (let laterIndex = sundayIndex; laterIndex > index && shortfall > 0; laterIndex--) {
-    if (values[laterIndex] === 0 && isDueDay(dayFlags[laterIndex] ?? 0)) shortfall--;
+    const flags = dayFlags[laterIndex] ?? 0;
+    if (values[laterIndex] === 0 && isDueDay(flags) && !isMetDay(flags)) shortfall--;
   }
   return shortfall > 0;
 }
@@ -44,8 +45,12 @@ function getSquareState(timeline: Timeline, day: DayIndex, target: number): Squa
   const isBuild = habit.mode === 'build';
 
   if (isBuild && value > 0) return getLevel(value, target);
-  if (flags & (DayFlag.Skipped | DayFlag.Paused)) return Square.Skipped;
-  if (day < timeline.startDay || !isDueDay(flags)) return Square.Empty;
+  // An imported entry can be rescued, and therefore met, with value 0.
+  if (isBuild && flags & DayFlag.Rescued) return Square.Level1;
+  if (flags & DayFlag.Skipped) return Square.Skipped;
+  if (day < timeline.startDay) return Square.Empty;
+  if (flags & DayFlag.Paused) return Square.Skipped;
+  if (!isDueDay(flags)) return Square.Empty;
   if (!isBuild) return flags & DayFlag.Met ? Square.Level4 : Square.Missed;
   const isMissed = isPerWeek(habit) ? isWeekShortfall(timeline, index) : day < timeline.today;
   return isMissed ? Square.Missed : Square.Empty;

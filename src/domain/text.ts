@@ -7,3 +7,11 @@ export function countCharacters(text: string): number {
 export function truncateText(text: string, maxLength: number): string {
   return Array.from(text.trim()).slice(0, maxLength).join('').trimEnd();
 }
+
+/**
+ * Replaces each half of a split surrogate pair with U+FFFD. SQLite would store it as invalid UTF-8,
+ * which reads back as three characters and can exceed a length limit.
+ */
+export function replaceLoneSurrogates(text: string): string {
+  return text.replace(/[\uD800-\uDFFF]/gu, '\uFFFD');
+}

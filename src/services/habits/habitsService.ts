@@ -86,6 +86,7 @@ export function createHabitsService({ records, calendar }: HabitsDependencies): 
   function removeHabit(habitId: string) {
     habits.delete(habitId);
     histories.delete(habitId);
+    rescueDecisions = rescueDecisions.filter((decision) => decision.habitId !== habitId);
     for (const reminder of reminders.values()) {
       if (reminder.habitId === habitId) reminders.delete(reminder.id);
     }

@@ -111,9 +111,10 @@ export function editHabit(habitId: string, edit: HabitEdit): Command {
 
 export function deleteHabit(habitId: string): Command {
   return (transaction) =>
-    changeHabits([habitId], (habit) => ({ ...habit, deletedAt: transaction.timestamp }))(
-      transaction,
-    );
+    changeHabits([habitId], (habit) => ({
+      ...habit,
+      deletedAt: habit.deletedAt ?? transaction.timestamp,
+    }))(transaction);
 }
 
 export function restoreHabit(habitId: string): Command {

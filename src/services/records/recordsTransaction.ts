@@ -123,6 +123,9 @@ export function createRecordsTransaction(context: TransactionContext): {
       reminders: saved.reminders.filter(isKept),
     };
     changes.removedHabitIds.push(habitId);
+    // Subscribers drop everything of a removed id, so a live habit that stays is reported again.
+    const keptHabit = await repositories.habits.find({ id: habitId });
+    if (keptHabit?.deletedAt === null) changes.saved.habits.push(keptHabit);
   }
 
   const transaction: RecordsTransaction = {
@@ -139,8 +142,8 @@ export function createRecordsTransaction(context: TransactionContext): {
     },
     removeHabitContent,
     async removeHabit(habitId) {
-      await removeHabitContent(habitId);
       await repositories.habits.removeByHabit(habitId);
+      await removeHabitContent(habitId);
       await repositories.deletions.track({ id: habitId, deletedAt: null }, timestamp);
     },
   };
