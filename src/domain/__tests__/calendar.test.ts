@@ -1,0 +1,64 @@
+import { TODAY } from '../../../test/support/builders';
+import {
+  fromJsDate,
+  getWeekday,
+  getWeekStartDay,
+  listWeekdays,
+  MAX_DATE,
+  MIN_DATE,
+  toDayIndex,
+  toJsDate,
+  toLocalDate,
+} from '../calendar';
+import { getCalendarYearRange, getPastYearRange } from '../gridRange';
+
+const today = toDayIndex(TODAY);
+
+it.each([MIN_DATE, '1969-12-31', '2028-02-29', MAX_DATE])('converts %s both ways', (date) => {
+  expect(toLocalDate(toDayIndex(date))).toBe(date);
+  expect(fromJsDate(toJsDate(toDayIndex(date)))).toBe(toDayIndex(date));
+});
+
+it.each([
+  ['2027-02-28', '2027-03-01'],
+  ['2028-02-28', '2028-02-29'],
+  ['2100-02-28', '2100-03-01'],
+])('follows %s with %s', (date, expected) => {
+  expect(toLocalDate(toDayIndex(date) + 1)).toBe(expected);
+});
+
+it('numbers weekdays from 0 for Sunday, before day 0 too', () => {
+  expect([today, 0, -1].map(getWeekday)).toEqual([4, 1, 0]);
+});
+
+it.each([
+  [1, '2027-01-11'],
+  [0, '2027-01-10'],
+  [6, '2027-01-09'],
+] as const)('starts a week of firstWeekday %i on %s', (firstWeekday, expected) => {
+  expect(toLocalDate(getWeekStartDay(today, firstWeekday))).toBe(expected);
+});
+
+it('lists weekdays from the first weekday', () => {
+  expect(listWeekdays(6)).toEqual([6, 0, 1, 2, 3, 4, 5]);
+});
+
+it('spans the default grid over the 53 weeks that end with the current one', () => {
+  const monday = toDayIndex('2026-01-12');
+  expect(getPastYearRange(today, 1)).toEqual({
+    originDay: monday,
+    firstDay: monday,
+    lastDay: today,
+    columnCount: 53,
+  });
+});
+
+it.each([
+  [2027, 1, 53],
+  [2012, 1, 54],
+  [2028, 1, 53],
+  [2028, 0, 54],
+  [2016, 6, 54],
+] as const)('gives %i with firstWeekday %i %i columns', (year, firstWeekday, expected) => {
+  expect(getCalendarYearRange(year, firstWeekday).columnCount).toBe(expected);
+});
