@@ -64,5 +64,7 @@ export function applyEntryEdit(before: DayValue, edit: EntryEdit, context: Entry
   const value = clamp(getEditedValue(before.value, edit, context), 0, LIMITS.entryValue);
   const rescued = edit.type === 'undo' ? edit.change.before.rescued : before.rescued;
   const edited = { value, rescued, skipped: getEditedSkip(edit) };
-  return value === before.value ? edited : updateRescuedMark(edited, context);
+  // `rescueTarget` has no history. Raising it must not cost an earlier rescued day that gains value.
+  const keepsMark = rescued && value > before.value && value < context.goal.target;
+  return keepsMark || value === before.value ? edited : updateRescuedMark(edited, context);
 }

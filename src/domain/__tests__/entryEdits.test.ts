@@ -76,6 +76,11 @@ describe('the rescued mark', () => {
     expect(editDay(countHabit, { value: 4, rescued: true }, TAP).rescued).toBe(true);
   });
 
+  it('is kept when the value grows after rescueTarget was raised above it', () => {
+    const habit = { ...countHabit, rescueTarget: 6 };
+    expect(editDay(habit, { value: 2, rescued: true }, TAP).rescued).toBe(true);
+  });
+
   it('clears below the rescue target', () => {
     const edit = { type: 'setValue', value: 3 } as const;
     expect(editDay(countHabit, { value: 4, rescued: true }, edit, true).rescued).toBe(false);
