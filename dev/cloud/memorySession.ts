@@ -53,7 +53,9 @@ export function createMemorySession(
   function isWritable(collection: CollectionName, record: AnyRecord) {
     if (!RECORD_SCHEMAS[collection].safeParse(record).success) return false;
     const stored = collections[collection].find(getRecordKey(record))?.fields;
-    return stored === undefined || (!stored.isPurged && record.updatedAt > String(stored.updatedAt));
+    return (
+      stored === undefined || (!stored.isPurged && record.updatedAt > String(stored.updatedAt))
+    );
   }
 
   function write(collection: CollectionName, records: readonly AnyRecord[]) {

@@ -72,7 +72,9 @@ export function createDeletionRepository(connection: SqlConnection): DeletionRep
       ]);
     },
     async markPurged(habitId) {
-      await connection.run('UPDATE habit_deletions SET is_purged = 1 WHERE habit_id = ?', [habitId]);
+      await connection.run('UPDATE habit_deletions SET is_purged = 1 WHERE habit_id = ?', [
+        habitId,
+      ]);
       await connection.run('INSERT OR IGNORE INTO locally_purged_habits VALUES (?)', [habitId]);
     },
     async takeRestoredAfterPurge() {

@@ -10,7 +10,11 @@ interface PurgeDependencies {
 }
 
 /** Purges expired deletions at launch and on each foreground, whether sync is on or off. */
-export function createPurgeService({ records, lifecycle, reportError }: PurgeDependencies): Service {
+export function createPurgeService({
+  records,
+  lifecycle,
+  reportError,
+}: PurgeDependencies): Service {
   function runPurge() {
     records.execute(purgeExpiredHabits).catch(reportError);
   }

@@ -1,6 +1,9 @@
 import { noop } from 'es-toolkit';
 
-import type { AndroidCloudIdentityModule, IosCloudIdentityModule } from '../../../modules/cloud-identity';
+import type {
+  AndroidCloudIdentityModule,
+  IosCloudIdentityModule,
+} from '../../../modules/cloud-identity';
 import type { CloudIdentity } from './cloudIdentity';
 
 export function createICloudIdentity(

@@ -42,7 +42,10 @@ export const rewindForRestoredHabits: Command<boolean> = async ({ repositories }
 /** Merges every document after the cursors. Each page commits with its cursor. */
 export async function pullChanges(options: PullOptions): Promise<EndPositions> {
   const { session, records, serverTime, onProgress, reportError } = options;
-  const cursorLimit = { microseconds: (serverTime - OVERLAP_MILLISECONDS) * 1000, documentId: null };
+  const cursorLimit = {
+    microseconds: (serverTime - OVERLAP_MILLISECONDS) * 1000,
+    documentId: null,
+  };
   const yieldToUi = createUiYielder();
   let completedCount = 0;
 

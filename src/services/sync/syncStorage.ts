@@ -10,7 +10,11 @@ const syncSettingsSchema = z.object({
   isEnabled: z.boolean(),
   link: z.discriminatedUnion('status', [
     z.object({ status: z.literal('neverLinked') }),
-    z.object({ status: z.literal('linked'), accountKey: z.string(), platformAccountId: z.nullable(z.string()) }),
+    z.object({
+      status: z.literal('linked'),
+      accountKey: z.string(),
+      platformAccountId: z.nullable(z.string()),
+    }),
     z.object({
       status: z.literal('unlinked'),
       reason: z.enum(['notAuthorized', 'cloudDataDeleted', 'sessionEnded', 'switchedOff']),

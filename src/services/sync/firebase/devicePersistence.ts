@@ -3,7 +3,7 @@ import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 
 // The function is exported on React Native only, so the package's default typings omit it.
 declare module 'firebase/auth' {
-  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+  export function getReactNativePersistence(storage: typeof Storage): Persistence;
 }
 
 export function createDevicePersistence(): Persistence {

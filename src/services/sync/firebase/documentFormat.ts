@@ -26,7 +26,8 @@ export function toCloudDocument(snapshot: DocumentSnapshot): CloudDocument {
   const { [SERVER_TIME_FIELD]: serverTime, ...fields } = snapshot.data();
   // The rules require the field on every write.
   const { seconds, nanoseconds } = serverTime as TimestampParts;
-  const microseconds = seconds * MICROSECONDS_PER_SECOND + nanoseconds / NANOSECONDS_PER_MICROSECOND;
+  const microseconds =
+    seconds * MICROSECONDS_PER_SECOND + nanoseconds / NANOSECONDS_PER_MICROSECOND;
   return { id: snapshot.id, fields, position: { microseconds, documentId: snapshot.id } };
 }
 

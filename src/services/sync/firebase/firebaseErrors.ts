@@ -42,7 +42,9 @@ function getSyncErrorCode(error: FirebaseError): SyncErrorCode {
 /** Converts an error of the Firebase SDK, and returns any other error as it is. */
 export function toSyncError(error: unknown): unknown {
   if (!(error instanceof FirebaseError)) return error;
-  return new SyncError(getSyncErrorCode(error), `Firebase answered ${error.code}`, { cause: error });
+  return new SyncError(getSyncErrorCode(error), `Firebase answered ${error.code}`, {
+    cause: error,
+  });
 }
 
 /** Returns `request` with its rejections converted by `toSyncError`. */

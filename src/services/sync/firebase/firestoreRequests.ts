@@ -39,7 +39,10 @@ const entitlementDocumentSchema = z.object({
   accountGeneration: z.string(),
 });
 
-type FirestoreRequests = Pick<CloudSession, 'getEntitlement' | 'getPage' | 'getDocuments' | 'write'>;
+type FirestoreRequests = Pick<
+  CloudSession,
+  'getEntitlement' | 'getPage' | 'getDocuments' | 'write'
+>;
 
 /**
  * Reads and writes through Firestore Lite. The full SDK would answer from its cache, queue a write
