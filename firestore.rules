@@ -63,7 +63,7 @@ service cloud.firestore {
         && isIntegerInRange(habit.perWeek, 1, 6);
     }
 
-    // Text lengths use patterns, which count code points as the app does. size() counts an emoji twice.
+    // Text lengths use patterns, because they count code points as the app does.
     function isValidHabit(habit, documentId) {
       return habit.keys().hasOnly([
           'id', 'name', 'mode', 'colour', 'icon', 'unit', 'goalType', 'target', 'scheduleType',

@@ -140,6 +140,19 @@ describe.each(COLLECTION_NAMES)('%s', (name) => {
   });
 });
 
+it('stays within the expression limit for an update that sets every optional field', async () => {
+  const habit = buildHabit({
+    icon: 'leaf',
+    unit: 'pages',
+    rescueTarget: 1,
+    scheduleType: 'weekdays',
+    weekdays: range(7),
+    deletedAt: TIMESTAMP,
+  });
+  await owner.writeRecord('habits', habit);
+  await expectAllowed(owner.writeRecord('habits', habit, { updatedAt: TIMESTAMP }));
+});
+
 it('accepts a batch of 400 writes that spans 200 habits', async () => {
   const batch = writeBatch(owner.firestore);
   for (const habit of range(200).map(() => buildHabit())) {
