@@ -9,10 +9,10 @@ import {
   getEmulatorPorts,
   getTestBasePort,
 } from '../../dev/cloud/emulatorAddresses';
+import { MILLISECONDS_PER_DAY } from '../../src/domain/calendar';
 import { getRecordKey, type AnyRecord, type CollectionName } from '../../src/domain/records';
 import { buildEntry, buildHabit, buildNote, buildReminder, TODAY } from '../support/builders';
 
-const DAY_MILLISECONDS = 86_400_000;
 const ACCOUNT_GENERATION = 'first-generation';
 
 export const RECORD_BUILDERS = {
@@ -26,7 +26,7 @@ export function buildEntitlement(status: string, remainingDays: number | null) {
   const expiresAt =
     remainingDays === null
       ? null
-      : Timestamp.fromMillis(Date.now() + remainingDays * DAY_MILLISECONDS);
+      : Timestamp.fromMillis(Date.now() + remainingDays * MILLISECONDS_PER_DAY);
   return { status, productId: null, expiresAt, accountGeneration: ACCOUNT_GENERATION };
 }
 

@@ -7,11 +7,12 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 
+import { MILLISECONDS_PER_DAY } from '../../../src/domain/calendar';
 import type { PurgeTombstone } from '../../../src/domain/cloudContract';
 import { COLLECTION_NAMES } from '../../../src/domain/records';
 import type { ServerDependencies } from '../serverDependencies';
 
-const RETENTION_MILLISECONDS = 30 * 24 * 60 * 60 * 1000;
+const RETENTION_MILLISECONDS = 30 * MILLISECONDS_PER_DAY;
 const DEFAULT_PAGE_SIZE = 300;
 /** `users/{uid}/pendingPurges/{habitId}` exists from a habit's purge until its records are gone. */
 const PENDING_PURGES = 'pendingPurges';

@@ -9,6 +9,7 @@ import {
   type JWSTransactionDecodedPayload,
 } from '@apple/app-store-server-library';
 
+import { MILLISECONDS_PER_DAY } from '../../../src/domain/calendar';
 import { findPlan, isGrandfatheredBuild } from '../../../src/domain/entitlement';
 import { CallableError } from '../callableError';
 import {
@@ -21,7 +22,7 @@ import { hashId } from '../hashId';
 import type { StoreProof } from '../serverDependencies';
 
 /** A sandbox purchase is free, so it unlocks sync for a review or a beta test and no longer. */
-const SANDBOX_VALIDITY_MILLISECONDS = 30 * 24 * 60 * 60 * 1000;
+const SANDBOX_VALIDITY_MILLISECONDS = 30 * MILLISECONDS_PER_DAY;
 
 export interface AppStoreSettings {
   /** DER-encoded. */
