@@ -1,0 +1,120 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch, TouchableRipple } from 'react-native-paper';
+
+import { useColours } from '../../theme/ThemeProvider';
+import { SPACING, SWATCHES } from '../../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  iconColour?: string;
+  value?: string;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+}
+
+function RowContent(props: RowContentProps) {
+  const { title, subtitle, icon, iconColour = SWATCHES.slate, value, trailing } = props;
+  return (
+    <View style={styles.row}>
+      {icon && <IconTile icon={icon} colour={iconColour} size={38} />}
+      <View style={styles.texts}>
+        <Text variant="row">{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" tone="secondaryText">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text variant="caption" tone="secondaryText" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+export function ListRow({
+  onPress,
+  ...content
+}: RowContentProps & { onPress?(): void }): ReactElement {
+  const { secondaryText } = useColours();
+  if (onPress === undefined) return <RowContent {...content} />;
+  return (
+    <TouchableRipple role="button" onPress={() => onPress()}>
+      <RowContent
+        trailing={<Icon name="chevron-right" size={20} colour={secondaryText} />}
+        {...content}
+      />
+    </TouchableRipple>
+  );
+}
+
+interface ChoiceRowProps extends Omit<RowContentProps, 'trailing'> {
+  isSelected: boolean;
+  onPress(): void;
+}
+
+/** One option of a single choice. */
+export function ChoiceRow({ isSelected, onPress, ...content }: ChoiceRowProps): ReactElement {
+  const { accentText, skippedOutline } = useColours();
+  const icon = isSelected ? 'check-circle' : 'circle-outline';
+  return (
+    <TouchableRipple role="radio" aria-checked={isSelected} onPress={() => onPress()}>
+      <RowContent
+        {...content}
+        trailing={<Icon name={icon} colour={isSelected ? accentText : skippedOutline} />}
+      />
+    </TouchableRipple>
+  );
+}
+
+interface SwitchRowProps extends Omit<RowContentProps, 'trailing'> {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({
+  isOn,
+  onChange,
+  isDisabled,
+  ...content
+}: SwitchRowProps): ReactElement {
+  const { primary } = useColours();
+  return (
+    <RowContent
+      {...content}
+      trailing={
+        <Switch
+          aria-label={content.title}
+          value={isOn}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          color={primary}
+          hitSlop={SPACING.md}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '40%', textAlign: 'right' },
+});

@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLocalization } from '../../i18n/LocalizationContext';
+import { createThemedStyles } from '../../theme/ThemeProvider';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title?: string;
+  /** `close` for a modal route. */
+  backIcon?: 'chevron-left' | 'close';
+  actions?: ReactNode;
+}
+
+/** The header of a stack screen, with the button that goes back. */
+export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
+  const { title, backIcon = 'chevron-left', actions } = props;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { t } = useLocalization();
+  const backLabel = t(backIcon === 'close' ? 'common.close' : 'common.back');
+  return (
+    <View style={styles.header}>
+      <IconButton icon={backIcon} label={backLabel} onPress={navigation.goBack} />
+      <View style={styles.fill}>
+        {title !== undefined && (
+          <Text role="heading" variant="header" numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+interface TabHeaderProps {
+  title: string;
+  /** A line above the title. */
+  overline?: ReactNode;
+  actions?: ReactNode;
+}
+
+export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.tabHeader}>
+      <View style={styles.fill}>
+        {overline}
+        <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Stays under the content, for the screen's main button. */
+  footer?: ReactNode;
+  /** Turn off when `children` is a list or a scroll view of its own. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** Keeps a screen inside the safe area and the content width, and scrolls its content. */
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
+  return (
+    <View style={[styles.screen, safeArea]}>
+      <View style={styles.column}>
+        {header}
+        {isScrollable ? (
+          <ScrollView
+            contentContainerStyle={[styles.content, !footer && bottomPadding]}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
+      </View>
+    </View>
+  );
+}
+
+/** Returns the width of a screen's content inside its padding, known before the first layout. */
+export function useContentWidth(): number {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  return Math.min(width - left - right, MAX_CONTENT_WIDTH) - 2 * SPACING.lg;
+}
+
+const useStyles = createThemedStyles((colours) => ({
+  screen: { flex: 1, backgroundColor: colours.background },
+  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  fill: { flex: 1 },
+  header: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+  },
+  tabHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+}));

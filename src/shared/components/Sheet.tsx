@@ -1,0 +1,75 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLocalization } from '../../i18n/LocalizationContext';
+import { createThemedStyles } from '../../theme/ThemeProvider';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  const { t } = useLocalization();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint=""
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+/** The content of a `sheet` route. It is as tall as `children`, and closing it goes back. */
+export function Sheet({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+
+  function goBack() {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <BottomSheet
+      enablePanDownToClose
+      onClose={goBack}
+      topInset={insets.top + SPACING.sm}
+      keyboardBlurBehavior="restore"
+      // An accessible container would hide its content from screen readers.
+      accessible={false}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+    >
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+      >
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createThemedStyles((colours) => ({
+  backdrop: { backgroundColor: colours.backdrop },
+  background: {
+    backgroundColor: colours.card,
+    borderRadius: 0,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  handle: { width: 36, height: 4, backgroundColor: colours.missedSquare },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
+}));
