@@ -7,12 +7,15 @@ const TRANSFORMED_PACKAGES = [
   '@formatjs',
   '@gorhom',
   '@material',
+  '@peculiar',
   '@react-navigation',
   '@shopify/flash-list',
+  'asn1js',
   'color',
   'react-error-boundary',
   'reanimated-color-picker',
   'standard-navigation',
+  'uuid',
 ];
 
 const sharedSettings = {

@@ -69,6 +69,8 @@ const VERSION_1 = `
 
   CREATE TABLE cloud_purged_habits (habit_id TEXT PRIMARY KEY) STRICT;
 
+  CREATE TABLE locally_purged_habits (habit_id TEXT PRIMARY KEY) STRICT;
+
   CREATE TABLE rescue_decisions (
     habit_id TEXT NOT NULL,
     day_index INTEGER NOT NULL,

@@ -23,6 +23,8 @@ export interface RecordRepository<Item, Key = Item> {
   findMany(keys: readonly Key[]): Promise<(StoredRecord<Item> | undefined)[]>;
   listAll(): Promise<Item[]>;
   listByHabit(habitId: string): Promise<Item[]>;
+  /** Returns the id of every habit that has a record here, whether or not the habit is stored. */
+  listHabitIds(): Promise<string[]>;
   /** Returns up to `limit` pending records in key order, beginning after `afterKey`. */
   listPending(limit: number, afterKey?: Key): Promise<Item[]>;
   countPending(): Promise<number>;
@@ -78,6 +80,12 @@ export function createRecordRepository<
     findMany,
     listAll: () => listWhere('true', []),
     listByHabit: (habitId) => listWhere(`${habitIdColumn} = ?`, [habitId]),
+    async listHabitIds() {
+      const rows = await connection.query<{ habit_id: string }>(
+        `SELECT DISTINCT ${habitIdColumn} AS habit_id FROM ${tableName}`,
+      );
+      return rows.map((row) => row.habit_id);
+    },
     listPending(limit, afterKey) {
       if (afterKey === undefined) return listWhere('is_pending = 1', [], limit);
       const condition = `is_pending = 1 AND (${keyList}) > (${keyColumns.map(() => '?').join()})`;
