@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '../../i18n/LocalizationContext';
 import { createThemedStyles } from '../../theme/ThemeProvider';
@@ -102,7 +102,7 @@ export function Screen({
 
 /** Returns the width of a screen's content inside its padding, known before the first layout. */
 export function useContentWidth(): number {
-  const { width } = useWindowDimensions();
+  const { width } = useSafeAreaFrame();
   const { left, right } = useSafeAreaInsets();
   return Math.min(width - left - right, MAX_CONTENT_WIDTH) - 2 * SPACING.lg;
 }

@@ -25,12 +25,13 @@ export type RouteParams = {
   /** Without `habitId`, pauses every habit. */
   Pause: Partial<HabitParams>;
   Timer: HabitParams;
+  /** With `safetyBackupName`, restores that safety backup instead of a chosen file. */
+  Import: { safetyBackupName: string } | undefined;
 } & Record<
   | 'Appearance'
   | 'AppLock'
   | 'DayStart'
   | 'Export'
-  | 'Import'
   | 'ManageHabits'
   | 'NotificationSettings'
   | 'Paywall'

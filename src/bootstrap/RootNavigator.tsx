@@ -1,0 +1,88 @@
+import {
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+  type NavigationContainerRefWithCurrent,
+  type Theme,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+
+import type { RouteParams } from '../shared/navigation/routes';
+import { useAppStore } from '../store/AppContext';
+import { useColours, useColourScheme } from '../theme/ThemeProvider';
+import { FEATURE_ROUTES } from './featureRoutes';
+import { ScreenLayout } from './ScreenLayout';
+import { TabNavigator } from './TabNavigator';
+
+export type NavigationRef = NavigationContainerRefWithCurrent<RouteParams>;
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+// No route is a native modal: those would lie above the app lock and Paper's dialogs.
+const PRESENTATIONS = {
+  push: {},
+  modal: { animation: 'slide_from_bottom', animationDuration: 300, gestureEnabled: false },
+  sheet: {
+    presentation: 'containedTransparentModal',
+    animation: 'fade',
+    animationDuration: 150,
+    contentStyle: { backgroundColor: 'transparent' },
+  },
+} satisfies Record<string, NativeStackNavigationOptions>;
+
+/** Widgets open `yeartile://habit/<id>`. No link reaches any other screen. */
+const LINKING: LinkingOptions<RouteParams> = {
+  prefixes: ['yeartile://'],
+  filter: (url) => /^yeartile:\/\/habit\/[\w-]+$/.test(url),
+  config: { initialRouteName: 'Tabs', screens: { Tabs: '', HabitDetail: 'habit/:habitId' } },
+};
+
+function useNavigationTheme(): Theme {
+  const { accentText, background, card, text, border } = useColours();
+  return {
+    ...DefaultTheme,
+    dark: useColourScheme() === 'dark',
+    colors: { primary: accentText, notification: accentText, background, card, text, border },
+  };
+}
+
+/** The launch gate: the entitlement decides which routes exist. */
+export function RootNavigator({ navigationRef }: { navigationRef: NavigationRef }): ReactElement {
+  const isEntitled = useAppStore((state) => state.isEntitled);
+  const theme = useNavigationTheme();
+  const userAccess = isEntitled ? 'entitled' : 'unentitled';
+  const routes = FEATURE_ROUTES.filter(
+    ({ access = 'entitled' }) => access === 'everyone' || access === userAccess,
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={LINKING}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        initialRouteName={isEntitled ? 'Tabs' : 'Paywall'}
+        screenOptions={{ headerShown: false }}
+      >
+        {isEntitled && <Stack.Screen name="Tabs" component={TabNavigator} />}
+        {routes.map(({ name, component, presentation = 'push' }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            // Closes a route that everyone can open when the gate opens or closes under it.
+            navigationKey={userAccess}
+            component={component as ComponentType<object>}
+            options={PRESENTATIONS[presentation]}
+            layout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

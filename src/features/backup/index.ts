@@ -1,0 +1,3 @@
+import type { FeatureRoute } from '../../shared/navigation/routes';
+
+export const backupRoutes: FeatureRoute[] = [];

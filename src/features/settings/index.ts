@@ -1,0 +1,7 @@
+import type { FeatureRoute } from '../../shared/navigation/routes';
+
+export const settingsRoutes: FeatureRoute[] = [];
+
+export function SettingsScreen(): null {
+  return null;
+}

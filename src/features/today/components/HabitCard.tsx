@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { DayIndex } from '../../../domain/calendar';
+import { type DayProgress, getDayProgress } from '../../../domain/dayProgress';
+import type { Habit } from '../../../domain/records';
+import { getRescueTarget } from '../../../domain/rescue';
+import { describeDayProgress, describeStreak } from '../../../i18n/habitText';
+import type { Localization } from '../../../i18n/localization';
+import { useLocalization } from '../../../i18n/LocalizationContext';
+import { Card, CARD_HORIZONTAL_INSET } from '../../../shared/components/Card';
+import { CheckInButton } from '../../../shared/components/CheckInButton';
+import { getHabitIcon, Icon } from '../../../shared/components/Icon';
+import { IconTile } from '../../../shared/components/IconTile';
+import { useContentWidth } from '../../../shared/components/Screen';
+import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
+import { PastYearGrid } from '../../../shared/grid/PastYearGrid';
+import { useAppStore, useHabitSummary } from '../../../store/AppContext';
+import { useColours, useHabitPalette } from '../../../theme/ThemeProvider';
+import { SPACING } from '../../../theme/tokens';
+
+interface HabitCardProps {
+  habitId: string;
+  /** Undefined for today. */
+  pastDay: DayIndex | undefined;
+}
+
+function describeProgress(
+  localization: Localization,
+  habit: Habit,
+  progress: DayProgress,
+  { isToday, rescueTarget }: { isToday: boolean; rescueTarget: number | null },
+): string {
+  const { t } = localization;
+  const { goal, week, isRescued, isSkipped } = progress;
+  if (rescueTarget !== null) {
+    const rescueProgress = { ...progress, goal: { ...goal, target: rescueTarget } };
+    const text = describeDayProgress(localization, habit, rescueProgress, isToday);
+    return t('today.rescue.progress', { progress: text });
+  }
+  const dayText = describeDayProgress(localization, habit, progress, isToday);
+  if (isRescued) return `${dayText} · ${t('habit.progress.rescued')}`;
+  if (week === null || isSkipped) return dayText;
+  const weekText = t('habit.progress.week', { ...week });
+  return habit.mode === 'build' && goal.goalType === 'once' ? weekText : `${dayText} · ${weekText}`;
+}
+
+export const HabitCard = memo(function HabitCard(props: HabitCardProps): ReactElement | null {
+  const { habitId, pastDay } = props;
+  const localization = useLocalization();
+  const navigation = useNavigation();
+  const summary = useHabitSummary(habitId);
+  const checkIn = useAppStore((state) => state.checkIn);
+  const firstWeekday = useAppStore((state) => state.firstWeekday);
+  const isCompact = useAppStore((state) => state.settings.todayLayout === 'compact');
+  const isRescueAccepted = useAppStore(
+    (state) => state.rescueDecisions.get(habitId) === 'accepted',
+  );
+  const gridWidth = useContentWidth() - CARD_HORIZONTAL_INSET;
+  if (summary === undefined) return null;
+
+  const { t } = localization;
+  const { habit, timeline, streaks } = summary;
+  const isToday = pastDay === undefined;
+  const progress = getDayProgress(timeline, pastDay ?? timeline.today);
+  const isRescuing = isToday && isRescueAccepted && progress.isDue && !progress.isMet;
+  const rescueTarget = isRescuing ? getRescueTarget(habit, progress.goal) : null;
+  const progressText = describeProgress(localization, habit, progress, { isToday, rescueTarget });
+  const streakText = describeStreak(localization, habit, streaks.current);
+  const openDetail = () => navigation.navigate('HabitDetail', { habitId });
+
+  return (
+    <Card style={isCompact ? styles.compactCard : styles.card}>
+      <View style={styles.row}>
+        <Touchable
+          aria-label={`${habit.name}, ${progressText}, ${t('habit.currentStreak', { streak: streakText })}`}
+          accessibilityHint={t('today.openHabit')}
+          onPress={openDetail}
+          style={[styles.row, styles.fill]}
+        >
+          <IconTile icon={getHabitIcon(habit)} colour={habit.colour} />
+          <View style={styles.fill}>
+            <Text variant="title" numberOfLines={2}>
+              {habit.name}
+            </Text>
+            <View style={styles.captions}>
+              <Text variant="caption" tone="secondaryText" isTabular>
+                {progressText}
+              </Text>
+              <Streak text={streakText} colour={habit.colour} isRunning={streaks.current > 0} />
+            </View>
+          </View>
+        </Touchable>
+        <CheckInButton
+          habit={habit}
+          progress={progress}
+          target={rescueTarget ?? undefined}
+          onPress={() => void checkIn(habitId, pastDay)}
+          onLongPress={() =>
+            navigation.navigate('DaySheet', { habitId, day: progress.day, focusValue: true })
+          }
+        />
+      </View>
+      {!isCompact && (
+        <Touchable aria-hidden tabIndex={-1} onPress={openDetail}>
+          <PastYearGrid timeline={timeline} firstWeekday={firstWeekday} width={gridWidth} />
+        </Touchable>
+      )}
+    </Card>
+  );
+});
+
+function Streak({ text, colour, isRunning }: { text: string; colour: string; isRunning: boolean }) {
+  const { base } = useHabitPalette(colour);
+  const { skippedOutline } = useColours();
+  return (
+    <View style={styles.streak}>
+      <Icon name="fire" size={15} colour={isRunning ? base : skippedOutline} />
+      <Text variant="caption" tone="secondaryText" isTabular>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, paddingTop: SPACING.md + 2 },
+  compactCard: { paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  fill: { flex: 1 },
+  captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginTop: 1 },
+  streak: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});

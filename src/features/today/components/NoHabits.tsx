@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { HabitDraft } from '../../../domain/records';
+import { useLocalization } from '../../../i18n/LocalizationContext';
+import { Button } from '../../../shared/components/Button';
+import { Chip } from '../../../shared/components/Chip';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import type { IconName } from '../../../shared/components/Icon';
+import { Text } from '../../../shared/components/Text';
+import { GridIllustration } from '../../../shared/grid/GridIllustration';
+import { SPACING, SWATCHES } from '../../../theme/tokens';
+
+type StarterIdea = Partial<HabitDraft> & { name: string; icon: IconName; colour: string };
+
+function listStarterIdeas(t: TFunction): StarterIdea[] {
+  return [
+    {
+      name: t('today.ideas.water'),
+      icon: 'water',
+      colour: SWATCHES.sky,
+      goalType: 'count',
+      target: 8,
+      unit: t('today.ideas.waterUnit'),
+    },
+    {
+      name: t('today.ideas.read'),
+      icon: 'book-open-page-variant',
+      colour: SWATCHES.violet,
+      goalType: 'minutes',
+      target: 30,
+    },
+    {
+      name: t('today.ideas.run'),
+      icon: 'run',
+      colour: SWATCHES.orange,
+      scheduleType: 'perWeek',
+      perWeek: 3,
+    },
+    { name: t('today.ideas.noSmoking'), icon: 'smoking-off', colour: SWATCHES.teal, mode: 'quit' },
+  ];
+}
+
+export function NoHabits(): ReactElement {
+  const { t } = useLocalization();
+  const navigation = useNavigation();
+  return (
+    <>
+      <EmptyState
+        picture={<GridIllustration columnCount={13} width={200} />}
+        title={t('today.empty.title')}
+        message={t('today.empty.message')}
+      >
+        <Button
+          label={t('today.empty.create')}
+          onPress={() => navigation.navigate('HabitEditor', {})}
+        />
+      </EmptyState>
+      <Text role="heading" variant="overline" tone="secondaryText" isCentred>
+        {t('today.empty.ideas')}
+      </Text>
+      <View style={styles.ideas}>
+        {listStarterIdeas(t).map((draft) => (
+          <Chip
+            key={draft.name}
+            label={draft.name}
+            icon={draft.icon}
+            iconColour={draft.colour}
+            onPress={() => navigation.navigate('HabitEditor', { draft })}
+          />
+        ))}
+      </View>
+      <Button
+        label={t('today.empty.import')}
+        variant="link"
+        isCompact
+        onPress={() => navigation.navigate('Import')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  ideas: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+});

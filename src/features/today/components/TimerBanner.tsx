@@ -1,0 +1,3 @@
+export function TimerBanner(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { SliceCreator } from '../types';
+
+export type BackupSlice = object;
+
+export const createBackupSlice: SliceCreator<BackupSlice> = () => ({});

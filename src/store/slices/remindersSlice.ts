@@ -1,0 +1,5 @@
+import type { SliceCreator } from '../types';
+
+export type RemindersSlice = object;
+
+export const createRemindersSlice: SliceCreator<RemindersSlice> = () => ({});

@@ -1,0 +1,5 @@
+import type { SliceCreator } from '../types';
+
+export type SyncSlice = object;
+
+export const createSyncSlice: SliceCreator<SyncSlice> = () => ({});

@@ -1,0 +1,5 @@
+import type { SliceCreator } from '../types';
+
+export type TimerSlice = object;
+
+export const createTimerSlice: SliceCreator<TimerSlice> = () => ({});

@@ -1,0 +1,31 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Services } from '../services/services';
+import type { BackupSlice } from './slices/backupSlice';
+import type { EntitlementSlice } from './slices/entitlementSlice';
+import type { HabitsSlice } from './slices/habitsSlice';
+import type { MessageSlice } from './slices/messageSlice';
+import type { RemindersSlice } from './slices/remindersSlice';
+import type { SettingsSlice } from './slices/settingsSlice';
+import type { StartupSlice } from './slices/startupSlice';
+import type { SyncSlice } from './slices/syncSlice';
+import type { TimerSlice } from './slices/timerSlice';
+
+export type AppState = BackupSlice &
+  EntitlementSlice &
+  HabitsSlice &
+  MessageSlice &
+  RemindersSlice &
+  SettingsSlice &
+  StartupSlice &
+  SyncSlice &
+  TimerSlice;
+
+export type AppStore = StoreApi<AppState>;
+
+/** A slice mirrors its service's state into the store, and adds the actions that screens call. */
+export type SliceCreator<Slice> = (
+  services: Services,
+  set: (changes: Partial<AppState>) => void,
+  get: () => AppState,
+) => Slice;
