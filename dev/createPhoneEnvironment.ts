@@ -1,0 +1,13 @@
+import { createNativeAdapters } from '../src/bootstrap/createNativeAdapters';
+import { registerBackgroundTasks } from '../src/bootstrap/registerBackgroundTasks';
+import { createDevEnvironment, type DevEnvironment } from './createDevEnvironment';
+
+/** Real notifications, files and widgets, with a fake store and test logins. */
+export function createPhoneEnvironment(): DevEnvironment {
+  const environment = createDevEnvironment({
+    adapters: createNativeAdapters(),
+    hasMemoryCloud: false,
+  });
+  registerBackgroundTasks(environment.services);
+  return environment;
+}

@@ -1,0 +1,3 @@
+import type { DevSectionProps } from '../DevSection';
+
+export const NotificationSection: (props: DevSectionProps) => null = () => null;

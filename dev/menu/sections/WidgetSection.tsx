@@ -1,0 +1,3 @@
+import type { DevSectionProps } from '../DevSection';
+
+export const WidgetSection: (props: DevSectionProps) => null = () => null;
