@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createEventChannel } from '../../src/services/core/observable';
 import type {
@@ -6,7 +7,6 @@ import type {
   LocalNotification,
   NotificationResponse,
   Notifier,
-  NotifierLabels,
   PermissionStatus,
 } from '../../src/services/reminders/notifier';
 
@@ -15,17 +15,15 @@ interface NotifierCall {
   notificationId?: string;
 }
 
-/** What the simulated system holds. Assign to a field to change it. */
-interface FakeSystem {
+interface FakePermissions {
   permissionStatus: PermissionStatus;
   /** What the user answers to the permission prompt. */
   promptAnswer: 'granted' | 'denied';
   exactAlarmStatus: ExactAlarmStatus;
-  labels: NotifierLabels | null;
 }
 
 export interface FakeNotifier extends Notifier {
-  system: FakeSystem;
+  state: StoreApi<FakePermissions>;
   /** The calls that change something or show something, oldest first. */
   calls: NotifierCall[];
   /** Returns the pending notifications, nearest first. */
@@ -34,14 +32,13 @@ export interface FakeNotifier extends Notifier {
   respond(response: NotificationResponse): void;
 }
 
-export function createFakeNotifier(overrides: Partial<FakeSystem> = {}): FakeNotifier {
-  const system: FakeSystem = {
+export function createFakeNotifier(overrides: Partial<FakePermissions> = {}): FakeNotifier {
+  const state = createStore<FakePermissions>(() => ({
     permissionStatus: 'undetermined',
     promptAnswer: 'granted',
     exactAlarmStatus: 'notRequired',
-    labels: null,
     ...overrides,
-  };
+  }));
   const calls: NotifierCall[] = [];
   const scheduledById = new Map<string, LocalNotification>();
   const responses = createEventChannel<NotificationResponse>();
@@ -49,7 +46,7 @@ export function createFakeNotifier(overrides: Partial<FakeSystem> = {}): FakeNot
   let launchResponse: NotificationResponse | null = null;
 
   return {
-    system,
+    state,
     calls,
     getScheduled: () => sortBy([...scheduledById.values()], ['instant']),
     respond(response) {
@@ -57,15 +54,16 @@ export function createFakeNotifier(overrides: Partial<FakeSystem> = {}): FakeNot
       else responses.emit(response);
     },
 
-    permissionStatus: async () => system.permissionStatus,
-    getExactAlarmStatus: () => system.exactAlarmStatus,
+    permissionStatus: async () => state.getState().permissionStatus,
+    getExactAlarmStatus: () => state.getState().exactAlarmStatus,
     listScheduled: async () => new Map(scheduledById),
-    async configure(labels) {
-      system.labels = labels;
+    async configure() {
+      calls.push({ method: 'configure' });
     },
     async requestPermission() {
       calls.push({ method: 'requestPermission' });
-      if (system.permissionStatus === 'undetermined') system.permissionStatus = system.promptAnswer;
+      const { permissionStatus, promptAnswer } = state.getState();
+      if (permissionStatus === 'undetermined') state.setState({ permissionStatus: promptAnswer });
     },
     async openSystemSettings() {
       calls.push({ method: 'openSystemSettings' });

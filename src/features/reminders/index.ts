@@ -1,3 +1,6 @@
 import type { FeatureRoute } from '../../shared/navigation/routes';
+import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
 
-export const remindersRoutes: FeatureRoute[] = [];
+export const remindersRoutes: FeatureRoute[] = [
+  { name: 'NotificationSettings', component: NotificationSettingsScreen },
+];

@@ -37,11 +37,10 @@ export const reminders = {
     exactAlarms: 'On-time delivery',
     exactAlarmsHint: 'Alarms & reminders',
     listTitle: 'Reminders',
-    paused: 'Paused',
     footer:
       'Reminders come only on days when a habit is due, and stop once it is done. When a smaller step could keep a streak, you also get one gentle note at {{time}}.',
     emptyTitle: 'No reminders yet',
-    emptyMessage: 'Edit a habit to give it up to {{count}} reminder times.',
+    emptyMessage: 'Every habit can have up to {{count}} reminder times.',
     withoutReminders: 'Without reminders',
     addTime: 'Add a time',
   },

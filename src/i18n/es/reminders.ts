@@ -40,11 +40,10 @@ export const reminders: Translated<typeof english> = {
     exactAlarms: 'Entrega puntual',
     exactAlarmsHint: 'Alarmas y recordatorios',
     listTitle: 'Recordatorios',
-    paused: 'En pausa',
     footer:
       'Los recordatorios solo llegan los días que toca un hábito y paran cuando lo completas. Si un paso más pequeño puede mantener una racha, también recibes un aviso amable a las {{time}}.',
     emptyTitle: 'Aún no hay recordatorios',
-    emptyMessage: 'Edita un hábito para añadirle hasta {{count}} horas de recordatorio.',
+    emptyMessage: 'Cada hábito puede tener hasta {{count}} horas de recordatorio.',
     withoutReminders: 'Sin recordatorios',
     addTime: 'Añadir una hora',
   },

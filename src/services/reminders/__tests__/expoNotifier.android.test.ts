@@ -7,7 +7,9 @@ import { serializeNotification } from '../expoPayload';
 import { registerNotificationResponseTask } from '../registerNotificationResponseTask';
 import { LABELS, NOTIFICATION } from './expoFixtures';
 
-jest.mock('expo-notifications', () => require('./expoFixtures').createNotificationsMock());
+jest.mock('expo-notifications', () =>
+  jest.requireActual('./expoFixtures').createNotificationsMock(),
+);
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-application', () => ({ applicationId: 'app.yeartile' }));
 jest.mock('expo-intent-launcher', () => ({

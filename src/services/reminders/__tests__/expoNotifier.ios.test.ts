@@ -4,7 +4,9 @@ import { createExpoNotifier } from '../expoNotifier';
 import { serializeNotification } from '../expoPayload';
 import { LABELS, NOTIFICATION } from './expoFixtures';
 
-jest.mock('expo-notifications', () => require('./expoFixtures').createNotificationsMock());
+jest.mock('expo-notifications', () =>
+  jest.requireActual('./expoFixtures').createNotificationsMock(),
+);
 
 const notifier = createExpoNotifier();
 

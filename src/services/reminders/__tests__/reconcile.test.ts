@@ -123,7 +123,7 @@ describe('on Android', () => {
 
   test('granting exact alarms schedules everything again', async () => {
     const { reminders, notifier } = await createReconciledFixture(options);
-    notifier.system.exactAlarmStatus = 'granted';
+    notifier.state.setState({ exactAlarmStatus: 'granted' });
     await reminders.reconcile();
     expect(notifier.calls).toHaveLength(31);
   });
@@ -131,7 +131,7 @@ describe('on Android', () => {
   test('a new process schedules everything again, in case of a force stop', async () => {
     const fixture = await createReconciledFixture(options);
     await createRemindersService(fixture).reconcile();
-    expect(fixture.notifier.calls).toHaveLength(31);
+    expect(fixture.notifier.calls.filter(({ method }) => method === 'schedule')).toHaveLength(31);
   });
 });
 
@@ -147,7 +147,7 @@ describe('while watching', () => {
     const { notifier, lifecycle, stopWatching } = await createWatchingFixture({
       permissionStatus: 'denied',
     });
-    notifier.system.permissionStatus = 'granted';
+    notifier.state.setState({ permissionStatus: 'granted' });
     lifecycle.emit('active');
     await delay(0);
     stopWatching();

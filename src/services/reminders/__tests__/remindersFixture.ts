@@ -16,7 +16,7 @@ import { createRecordsService } from '../../records/recordsService';
 import { createRemindersService } from '../remindersService';
 
 /** A device on Thursday 2027-01-14 at 08:00 in London, with one count habit reminded at 15:00. */
-export async function createRemindersFixture({ platform = 'ios', ...system } = {}) {
+export async function createRemindersFixture({ platform = 'ios', ...permissions } = {}) {
   const time = { now: Date.parse('2027-01-14T08:00Z'), timeZone: 'Europe/London' };
   const clock = { getNow: () => time.now, getTimeZone: () => time.timeZone };
   const lifecycle = { ...createEventChannel(), getStatus: () => 'active' };
@@ -36,7 +36,7 @@ export async function createRemindersFixture({ platform = 'ios', ...system } = {
   const calendar = createCalendarService({ clock, lifecycle, settings });
   const records = createRecordsService({ database, clock, calendar, createId: randomUUID });
   const habits = createHabitsService({ records, calendar });
-  const notifier = createFakeNotifier({ permissionStatus: 'granted', ...system });
+  const notifier = createFakeNotifier({ permissionStatus: 'granted', ...permissions });
   const reportError = jest.fn();
   const dependencies = {
     ...{ notifier, platform, clock, lifecycle, reportError, calendar },

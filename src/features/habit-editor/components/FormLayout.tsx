@@ -1,0 +1,56 @@
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../../../theme/ThemeProvider';
+import { SPACING } from '../../../theme/tokens';
+
+interface FormLayoutProps {
+  scrollRef: Ref<KeyboardAwareScrollViewRef>;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** Keeps `footer` above the keyboard, and the focused field above `footer`. */
+export function FormLayout({ scrollRef, footer, children }: FormLayoutProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        // Leaves room for the error under the focused field.
+        bottomOffset={footerHeight - insets.bottom + SPACING.xxl}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}
+        >
+          {footer}
+        </View>
+      </KeyboardStickyView>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colours) => ({
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    backgroundColor: colours.background,
+  },
+}));

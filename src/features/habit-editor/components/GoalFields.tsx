@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getTapIncrement } from '../../../domain/goals';
+import { type HabitDraft, LIMITS, MAX_TARGETS } from '../../../domain/records';
+import { describeGoal } from '../../../i18n/habitText';
+import type { Localization } from '../../../i18n/localization';
+import { useLocalization } from '../../../i18n/LocalizationContext';
+import { Section } from '../../../shared/components/Section';
+import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+import { Text } from '../../../shared/components/Text';
+import { FieldError, TextField } from '../../../shared/components/TextField';
+import { SPACING } from '../../../theme/tokens';
+import { getGoalTypeFields, normalizeDraft } from '../editorForm';
+import type { DraftFields } from '../hooks/useEditorForm';
+import { NumberStepper } from './NumberStepper';
+
+function describeQuitGoal(localization: Localization, draft: HabitDraft): string {
+  const { t } = localization;
+  if (draft.goalType === 'once') return t('editor.goal.noSlipHint');
+  const goal = describeGoal(localization, normalizeDraft(draft), draft);
+  return t('editor.goal.limitHint', { goal });
+}
+
+function TargetFields({ draft, errors, onChange }: DraftFields) {
+  const { t } = useLocalization();
+  const max = MAX_TARGETS[draft.goalType];
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.column}>
+          <NumberStepper
+            label={t(draft.mode === 'quit' ? 'editor.goal.limit' : 'editor.goal.target')}
+            value={draft.target}
+            max={max}
+            step={getTapIncrement(draft.goalType)}
+            isInvalid={errors.target !== undefined}
+            onChange={(target) => onChange({ target })}
+          />
+        </View>
+        <View style={styles.column}>
+          {draft.goalType === 'count' ? (
+            <TextField
+              label={t('editor.goal.unit')}
+              placeholder={t('editor.goal.unitPlaceholder')}
+              value={draft.unit ?? ''}
+              error={errors.unit && t('editor.errors.tooLong', { count: LIMITS.unitLength })}
+              autoCapitalize="none"
+              returnKeyType="done"
+              onChangeText={(unit) => onChange({ unit })}
+            />
+          ) : (
+            <Text tone="secondaryText" style={styles.minutes}>
+              {t('editor.goal.minutesADay', { count: draft.target || 0 })}
+            </Text>
+          )}
+        </View>
+      </View>
+      <FieldError message={errors.target && t('editor.errors.range', { max })} />
+    </>
+  );
+}
+
+interface GoalFieldsProps extends DraftFields {
+  initialDraft: HabitDraft;
+}
+
+export function GoalFields({ initialDraft, ...fields }: GoalFieldsProps): ReactElement {
+  const { draft, errors, onChange } = fields;
+  const localization = useLocalization();
+  const { t } = localization;
+  const isQuit = draft.mode === 'quit';
+  const hasHint = isQuit && errors.target === undefined && !Number.isNaN(draft.target);
+  return (
+    <Section
+      title={t('editor.goal.title')}
+      footnote={hasHint ? describeQuitGoal(localization, draft) : undefined}
+    >
+      <SegmentedControl
+        label={t('editor.goal.title')}
+        options={[
+          { value: 'once', label: t(isQuit ? 'habit.goal.none' : 'habit.goal.once') },
+          { value: 'count', label: t('editor.goal.count') },
+          { value: 'minutes', label: t('editor.goal.minutes') },
+        ]}
+        value={draft.goalType}
+        onChange={(goalType) => {
+          if (goalType !== draft.goalType) onChange(getGoalTypeFields(goalType, initialDraft));
+        }}
+      />
+      {draft.goalType !== 'once' && <TargetFields {...fields} />}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  column: { flex: 1 },
+  minutes: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
+});

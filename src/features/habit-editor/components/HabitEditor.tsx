@@ -1,0 +1,150 @@
+import { CommonActions } from '@react-navigation/native';
+import { type ReactElement, useRef, useState } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { isRejudgingEdit } from '../../../domain/habitEdits';
+import type { HabitSummary } from '../../../domain/summary';
+import { useLocalization } from '../../../i18n/LocalizationContext';
+import { createHabit, editHabit } from '../../../services/records/habitCommands';
+import { Button } from '../../../shared/components/Button';
+import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
+import { MissingHabit } from '../../../shared/components/MissingHabit';
+import { Notice } from '../../../shared/components/Notice';
+import { FieldError } from '../../../shared/components/TextField';
+import { useAppStore } from '../../../store/AppContext';
+import type { EditorValues } from '../editorForm';
+import { useEditorExit } from '../hooks/useEditorExit';
+import { useEditorForm } from '../hooks/useEditorForm';
+import { ColourFields } from './ColourFields';
+import { FormLayout } from './FormLayout';
+import { GoalFields } from './GoalFields';
+import { IdentityFields } from './IdentityFields';
+import { MoreFields } from './MoreFields';
+import { PastDaysSwitch } from './PastDaysSwitch';
+import { RejudgeDialog } from './RejudgeDialog';
+import { ReminderFields } from './ReminderFields';
+import { ScheduleFields } from './ScheduleFields';
+import { DeleteButton, PauseAndArchiveRows } from './StoredHabitActions';
+
+interface HabitEditorProps {
+  initialValues: EditorValues;
+  /** The stored habit, or null for a new one. */
+  summary: HabitSummary | null;
+  /** The stored habit has been deleted since the editor opened. */
+  isDeleted: boolean;
+}
+
+export function HabitEditor({ initialValues, summary, isDeleted }: HabitEditorProps): ReactElement {
+  const { t } = useLocalization();
+  const today = useAppStore((state) => state.today);
+  const firstWeekday = useAppStore((state) => state.firstWeekday);
+  const form = useEditorForm(initialValues);
+  const { values, draftFields, hasChanges } = form;
+  const exit = useEditorExit(hasChanges && !isDeleted);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [unconfirmedValues, setUnconfirmedValues] = useState<EditorValues | null>(null);
+
+  function save(validValues: EditorValues) {
+    setUnconfirmedValues(null);
+    const command = summary
+      ? editHabit(summary.habit.id, validValues)
+      : createHabit(validValues.draft, validValues.reminderTimes);
+    void exit.writeAndLeave(command, CommonActions.goBack());
+  }
+
+  function confirmOrSave(validValues: EditorValues) {
+    const needsConfirmation = summary !== null && isRejudgingEdit(summary.habit, validValues.draft);
+    if (needsConfirmation) setUnconfirmedValues(validValues);
+    else save(validValues);
+  }
+
+  // The section's content is laid out in the next frame.
+  function expandAndScroll() {
+    setIsExpanded(true);
+    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+  }
+
+  function revealErrors(errors: FieldErrors<EditorValues>) {
+    const { rescueTarget, ...upperErrors } = errors.draft ?? {};
+    if (Object.keys(upperErrors).length > 0) scrollRef.current?.scrollTo({ y: 0 });
+    else expandAndScroll();
+  }
+
+  function submit() {
+    Keyboard.dismiss();
+    void form.handleSubmit(confirmOrSave, revealErrors)();
+  }
+
+  if (isDeleted && exit.status !== 'writing') return <MissingHabit />;
+
+  const storedHabit = summary && { habit: summary.habit, writeAndLeave: exit.writeAndLeave };
+  const footer = (
+    <>
+      {exit.status === 'failed' && (
+        <Notice
+          kind="error"
+          title={t('common.saveFailed')}
+          message={t('editor.errors.saveFailed')}
+        />
+      )}
+      {form.isRefused && <FieldError message={t('editor.errors.refused')} />}
+      <Button
+        label={t('common.save')}
+        colour={values.draft.colour}
+        isBusy={exit.status === 'writing'}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <FormLayout scrollRef={scrollRef} footer={footer}>
+        <IdentityFields {...draftFields} />
+        <ColourFields {...draftFields} />
+        <GoalFields {...draftFields} initialDraft={initialValues.draft} />
+        <ScheduleFields {...draftFields} firstWeekday={firstWeekday} />
+        {summary && (
+          <PastDaysSwitch summary={summary} values={values} onChange={form.setApplyToPastDays} />
+        )}
+        <ReminderFields
+          times={values.reminderTimes}
+          hasTooMany={form.hasTooManyReminders}
+          onChange={form.setReminderTimes}
+        />
+        <MoreFields
+          {...draftFields}
+          today={today}
+          firstWeekday={firstWeekday}
+          isExpanded={isExpanded}
+          onToggle={isExpanded ? () => setIsExpanded(false) : expandAndScroll}
+          storedHabitRows={
+            storedHabit && <PauseAndArchiveRows {...storedHabit} hasChanges={hasChanges} />
+          }
+        />
+        {storedHabit && <DeleteButton {...storedHabit} />}
+      </FormLayout>
+      {summary && unconfirmedValues && (
+        <RejudgeDialog
+          summary={summary}
+          values={unconfirmedValues}
+          onConfirm={() => save(unconfirmedValues)}
+          onCancel={() => setUnconfirmedValues(null)}
+        />
+      )}
+      <ConfirmDialog
+        isVisible={exit.isAskingToDiscard}
+        title={t('editor.discard.title')}
+        message={t('editor.discard.message')}
+        confirmLabel={t('editor.discard.confirm')}
+        cancelLabel={t('editor.discard.cancel')}
+        isDestructive
+        onConfirm={exit.discard}
+        onCancel={exit.keepEditing}
+      />
+    </>
+  );
+}

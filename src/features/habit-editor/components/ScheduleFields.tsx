@@ -1,0 +1,82 @@
+import { range, xor } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import { DAYS_PER_WEEK, listWeekdays, type Weekday } from '../../../domain/calendar';
+import { isPerWeek } from '../../../domain/goals';
+import { LIMITS } from '../../../domain/records';
+import { describeSchedule } from '../../../i18n/habitText';
+import { useLocalization } from '../../../i18n/LocalizationContext';
+import { Section } from '../../../shared/components/Section';
+import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+import { Text } from '../../../shared/components/Text';
+import { FieldError } from '../../../shared/components/TextField';
+import { useColours, useHabitPalette } from '../../../theme/ThemeProvider';
+import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
+import type { DraftFields } from '../hooks/useEditorForm';
+import { ChoiceGrid } from './ChoiceGrid';
+
+interface ScheduleFieldsProps extends DraftFields {
+  firstWeekday: Weekday;
+}
+
+const SCHEDULE_TYPES = ['daily', 'weekdays', 'perWeek'] as const;
+
+export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
+  const { draft, errors, onChange, firstWeekday } = props;
+  const localization = useLocalization();
+  const { t, formatWeekday } = localization;
+  const { subtleFill, secondaryText } = useColours();
+  const { fill, onFill } = useHabitPalette(draft.colour);
+
+  const createTile = (text: string, isSelected: boolean) => ({
+    isSelected,
+    style: { minHeight: MIN_TOUCH_SIZE, backgroundColor: isSelected ? fill : subtleFill },
+    content: (
+      <Text variant="action" style={{ color: isSelected ? onFill : secondaryText }}>
+        {text}
+      </Text>
+    ),
+  });
+  const weekdayChoices = listWeekdays(firstWeekday).map((weekday) => ({
+    ...createTile(formatWeekday(weekday, 'narrow'), draft.weekdays.includes(weekday)),
+    label: formatWeekday(weekday, 'wide'),
+    onPress: () => onChange({ weekdays: xor(draft.weekdays, [weekday]) }),
+  }));
+  const perWeekChoices = range(1, LIMITS.perWeek + 1).map((perWeek) => ({
+    ...createTile(String(perWeek), perWeek === draft.perWeek),
+    label: describeSchedule(localization, { ...draft, perWeek }, firstWeekday),
+    onPress: () => onChange({ perWeek }),
+  }));
+  const title = t('editor.schedule.title');
+  const schedule = describeSchedule(localization, draft, firstWeekday);
+
+  return (
+    <Section
+      title={title}
+      footnote={isPerWeek(draft) ? t('editor.schedule.perWeekHint', { schedule }) : undefined}
+    >
+      <SegmentedControl
+        label={title}
+        options={SCHEDULE_TYPES.map((value) => ({ value, label: t(`editor.schedule.${value}`) }))}
+        value={draft.scheduleType}
+        onChange={(scheduleType) => onChange({ scheduleType })}
+      />
+      {draft.scheduleType === 'weekdays' && (
+        <ChoiceGrid
+          label={t('editor.schedule.weekdays')}
+          choices={weekdayChoices}
+          columnCount={DAYS_PER_WEEK}
+          allowsMultiple
+        />
+      )}
+      {isPerWeek(draft) && (
+        <ChoiceGrid
+          label={t('editor.schedule.perWeek')}
+          choices={perWeekChoices}
+          columnCount={LIMITS.perWeek}
+        />
+      )}
+      <FieldError message={errors.weekdays && t('editor.errors.weekdays')} />
+    </Section>
+  );
+}
