@@ -47,7 +47,9 @@ function checkAndroidProject(projectDirectory, packageName) {
       ...Object.keys(dependencies).map((name) => `node_modules/${name}`),
       ...moduleNames.map((name) => `modules/${name}`),
     ]
-      .map((library) => path.join(projectDirectory, library, 'android/src/main/AndroidManifest.xml'))
+      .map((library) =>
+        path.join(projectDirectory, library, 'android/src/main/AndroidManifest.xml'),
+      )
       .filter((filePath) => existsSync(filePath));
   }
 

@@ -37,7 +37,9 @@ function checkIosProject(projectDirectory, bundleId) {
 
   it('embeds the extension in the app', () => {
     const embeddedFiles = app.props.buildPhases.flatMap((phase) => phase.props.files ?? []);
-    assert.ok(embeddedFiles.some((file) => file.props.fileRef === extension.props.productReference));
+    assert.ok(
+      embeddedFiles.some((file) => file.props.fileRef === extension.props.productReference),
+    );
   });
 
   it('gives the app only the expected entitlements', () => {
@@ -55,7 +57,11 @@ function checkIosProject(projectDirectory, bundleId) {
 
   it("has the extension's font, glyph map and strings", () => {
     const { UIAppFonts } = readPlist(resolveTargetFile(extension, 'Info.plist'));
-    for (const fileName of [...UIAppFonts, 'MaterialCommunityIcons.json', 'Localizable.xcstrings']) {
+    for (const fileName of [
+      ...UIAppFonts,
+      'MaterialCommunityIcons.json',
+      'Localizable.xcstrings',
+    ]) {
       assert.ok(existsSync(resolveTargetFile(extension, `Generated/${fileName}`)), fileName);
     }
   });

@@ -18,7 +18,10 @@ function prebuildCopy() {
     recursive: true,
     filter: (source) => !EXCLUDED_PATH_PATTERN.test(path.relative(ROOT_DIRECTORY, source)),
   });
-  symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(projectDirectory, 'node_modules'));
+  symlinkSync(
+    path.join(ROOT_DIRECTORY, 'node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+  );
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
     cwd: projectDirectory,
     env: {

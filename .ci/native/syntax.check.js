@@ -1,43 +1,47 @@
-const kotlin = require('@ast-grep/lang-kotlin');
-const swift = require('@ast-grep/lang-swift');
-const { parse, registerDynamicLanguage } = require('@ast-grep/napi');
+const kotlin = require('@tree-sitter-grammars/tree-sitter-kotlin');
 const assert = require('node:assert/strict');
 const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 const { describe, it } = require('node:test');
+const Parser = require('tree-sitter');
+const swift = require('tree-sitter-swift');
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const SOURCE_DIRECTORIES = ['modules', 'targets'];
 
 const LANGUAGES = [
   {
-    language: 'swift',
+    language: 'Swift',
+    grammar: swift,
     extension: '.swift',
     invalidSources: ['func run() { let = 1 }', 'struct Habit {\n  let id: String\n', 'run(1'],
   },
   {
-    language: 'kotlin',
+    language: 'Kotlin',
+    grammar: kotlin,
     extension: '.kt',
     invalidSources: ['fun run() { val = 1 }', 'class Habit {\n  val id = 1\n', 'val id = run(1'],
   },
 ];
 
-registerDynamicLanguage({ swift, kotlin });
-
-/** tree-sitter recovers from an error with an ERROR node, or by inserting a token of no width. */
+/** Returns the innermost nodes at which tree-sitter skipped or inserted a token. */
 function listInvalidNodes(node) {
-  const { start, end } = node.range();
-  const isInsertedToken = node.isLeaf() && !node.isNamed() && start.index === end.index;
-  if (node.kind() === 'ERROR' || isInsertedToken) return [node];
-  return node.children().flatMap(listInvalidNodes);
+  if (!node.hasError && !node.isMissing) return [];
+  const invalidNodes = node.children.flatMap(listInvalidNodes);
+  return invalidNodes.length > 0 ? invalidNodes : [node];
 }
 
-function listSyntaxErrors(language, source) {
-  return listInvalidNodes(parse(language, source).root()).map((node) => {
-    const { line, column } = node.range().start;
-    const cause = node.kind() === 'ERROR' ? 'unexpected syntax' : `missing ${node.kind()}`;
-    return `${line + 1}:${column + 1} ${cause}`;
-  });
+function listSyntaxErrors(grammar, source) {
+  const parser = new Parser();
+  parser.setLanguage(grammar);
+  // The Swift grammar rejects a valid `try await` after `switch` and `in`. Padding keeps columns.
+  const text = source.replace(/(?<=\b(switch|in) try) await\b/g, (match) =>
+    ' '.repeat(match.length),
+  );
+  const { rootNode } = parser.parse(text, undefined, { bufferSize: text.length + 1 });
+  return listInvalidNodes(rootNode).map(
+    ({ startPosition: { row, column } }) => `syntax error at line ${row + 1}, column ${column + 1}`,
+  );
 }
 
 function listSourceFiles(extension) {
@@ -48,7 +52,7 @@ function listSourceFiles(extension) {
   );
 }
 
-for (const { language, extension, invalidSources } of LANGUAGES) {
+for (const { language, grammar, extension, invalidSources } of LANGUAGES) {
   describe(`${language} syntax`, () => {
     const filePaths = listSourceFiles(extension);
 
@@ -56,14 +60,14 @@ for (const { language, extension, invalidSources } of LANGUAGES) {
 
     it('rejects invalid source', () => {
       for (const source of invalidSources) {
-        assert.notDeepEqual(listSyntaxErrors(language, source), [], `accepted: ${source}`);
+        assert.notDeepEqual(listSyntaxErrors(grammar, source), [], `accepted: ${source}`);
       }
     });
 
     for (const filePath of filePaths) {
       it(filePath, () => {
         const source = readFileSync(path.join(ROOT_DIRECTORY, filePath), 'utf8');
-        assert.deepEqual(listSyntaxErrors(language, source), []);
+        assert.deepEqual(listSyntaxErrors(grammar, source), []);
       });
     }
   });

@@ -1,7 +1,6 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState, useSyncExternalStore } from 'react';
 import type { WidgetConfigurationScreenProps } from 'react-native-android-widget';
 import { ActivityIndicator } from 'react-native-paper';
-import { useStore } from 'zustand';
 
 import { useLocalization } from '../i18n/LocalizationContext';
 import type { WidgetsService } from '../services/widgets/widgetsService';
@@ -23,7 +22,7 @@ interface Props extends Pick<WidgetConfigurationScreenProps, 'setResult'> {
 export function WidgetConfigurationScreen({ widgetInfo, setResult, widgets }: Props): ReactElement {
   const { widgetId, widgetName } = widgetInfo;
   const { t } = useLocalization();
-  const update = useStore(widgets.state);
+  const update = useSyncExternalStore(widgets.state.subscribe, widgets.state.getState);
   const [editedIds, setEditedIds] = useState<string[] | null>(null);
   const [status, setStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
 
