@@ -48,9 +48,10 @@ module.exports = {
     {
       ...nodeSettings,
       displayName: 'unit',
-      testMatch: ['**/*.test.ts', '!**/*.(emulator|ios|android).test.ts'],
+      testMatch: ['**/*.test.ts', '!**/*.(emulator|release|ios|android).test.ts'],
     },
     { ...nodeSettings, displayName: 'emulator', testMatch: ['**/*.emulator.test.ts'] },
+    { ...nodeSettings, displayName: 'release', testMatch: ['**/*.release.test.ts'] },
     // Acceptance checks run on both platforms; other screen tests on iOS, unless named otherwise.
     createPlatformProject('ios', ['**/*.test.tsx', '**/*.ios.test.ts', '!**/*.android.test.tsx']),
     createPlatformProject('android', ['**/acceptance/*.test.tsx', '**/*.android.test.ts?(x)']),
