@@ -2,23 +2,21 @@ import {
   DefaultTheme,
   type LinkingOptions,
   NavigationContainer,
-  type NavigationContainerRefWithCurrent,
   type Theme,
 } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useState } from 'react';
 
-import type { RouteParams } from '../shared/navigation/routes';
+import type { NavigationRef, RouteParams } from '../shared/navigation/routes';
 import { useAppStore } from '../store/AppContext';
 import { useColours, useColourScheme } from '../theme/ThemeProvider';
 import { FEATURE_ROUTES } from './featureRoutes';
 import { ScreenLayout } from './ScreenLayout';
 import { TabNavigator } from './TabNavigator';
-
-export type NavigationRef = NavigationContainerRefWithCurrent<RouteParams>;
+import { useNotificationDestination } from './useNotificationDestination';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -54,6 +52,8 @@ function useNavigationTheme(): Theme {
 export function RootNavigator({ navigationRef }: { navigationRef: NavigationRef }): ReactElement {
   const isEntitled = useAppStore((state) => state.isEntitled);
   const theme = useNavigationTheme();
+  const [isReady, setIsReady] = useState(false);
+  useNotificationDestination(navigationRef, isReady && isEntitled);
   const userAccess = isEntitled ? 'entitled' : 'unentitled';
   const routes = FEATURE_ROUTES.filter(
     ({ access = 'entitled' }) => access === 'everyone' || access === userAccess,
@@ -62,6 +62,7 @@ export function RootNavigator({ navigationRef }: { navigationRef: NavigationRef 
   return (
     <NavigationContainer
       ref={navigationRef}
+      onReady={() => setIsReady(true)}
       theme={theme}
       linking={LINKING}
       documentTitle={{ enabled: false }}

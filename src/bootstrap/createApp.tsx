@@ -8,12 +8,12 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { AppLockGate } from '../features/app-lock';
 import type { Services } from '../services/services';
-import type { RouteParams } from '../shared/navigation/routes';
+import type { NavigationRef, RouteParams } from '../shared/navigation/routes';
 import type { AppContextValue } from '../store/AppContext';
 import { createAppStore } from '../store/createAppStore';
 import { AppProviders } from './AppProviders';
 import { CrashScreen } from './FailureScreens';
-import { type NavigationRef, RootNavigator } from './RootNavigator';
+import { RootNavigator } from './RootNavigator';
 import { StartupGate } from './StartupGate';
 import { SystemAppearance } from './SystemAppearance';
 

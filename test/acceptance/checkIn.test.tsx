@@ -1,15 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
+import { Square } from '../../src/domain/squares';
 import { buildHabit } from '../support/builders';
 import { renderApp } from '../support/renderApp';
 
-test('eight taps meet a goal of eight', async () => {
+function countSquares(state) {
+  const path = screen.queryByTestId(`squares-${state}`, { includeHiddenElements: true });
+  return path?.props.d.match(/M/g).length ?? 0;
+}
+
+test('eight taps meet a goal of eight, fill the square and start a streak', async () => {
   const water = buildHabit({ name: 'Water', goalType: 'count', target: 8 });
   const { user } = await renderApp({ habits: [water] });
+  expect(countSquares(Square.Level4)).toBe(0);
 
   for (let tapCount = 0; tapCount < 8; tapCount++) {
     await user.press(screen.getByRole('button', { name: 'Add 1 to Water' }));
   }
 
   expect(screen.getByRole('button', { name: 'Water, 8/8, Streak: 1 day' })).toBeOnTheScreen();
+  expect(countSquares(Square.Level4)).toBe(1);
 });
