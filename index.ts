@@ -5,6 +5,7 @@ import { createApp } from './src/bootstrap/createApp';
 import { createDeviceDependencies } from './src/bootstrap/createDeviceDependencies';
 import { createNativeAdapters } from './src/bootstrap/createNativeAdapters';
 import { createServices } from './src/bootstrap/createServices';
+import { registerAndroidWidgets } from './src/bootstrap/registerAndroidWidgets';
 import { registerBackgroundTasks } from './src/bootstrap/registerBackgroundTasks';
 import { createStoreBilling } from './src/services/billing/storeBilling';
 import { createDeviceNetwork } from './src/services/core/devicePlatform';
@@ -29,5 +30,8 @@ const services = createServices({
   }),
 });
 
+const app = createApp(services);
+
 registerBackgroundTasks(services);
-registerRootComponent(createApp(services).Root);
+registerAndroidWidgets(app);
+registerRootComponent(app.Root);

@@ -36,6 +36,7 @@ export function createDevEnvironment(options: DevOptions): DevEnvironment {
     clock: standIns.clock.state,
     network: standIns.network.state,
     billing: standIns.billing.state,
+    notifier: standIns.notifier.state,
     cloudIdentity: standIns.cloudIdentity.state,
   });
 

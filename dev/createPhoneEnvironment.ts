@@ -1,4 +1,5 @@
 import { createNativeAdapters } from '../src/bootstrap/createNativeAdapters';
+import { registerAndroidWidgets } from '../src/bootstrap/registerAndroidWidgets';
 import { registerBackgroundTasks } from '../src/bootstrap/registerBackgroundTasks';
 import { createDevEnvironment, type DevEnvironment } from './createDevEnvironment';
 
@@ -9,5 +10,6 @@ export function createPhoneEnvironment(): DevEnvironment {
     hasMemoryCloud: false,
   });
   registerBackgroundTasks(environment.services);
+  registerAndroidWidgets(environment);
   return environment;
 }

@@ -4,7 +4,9 @@ import { type AdjustableClock, createAdjustableClock } from './adjustableClock';
 import { createFakeBilling, type FakeBilling } from './billing/fakeBilling';
 import { createFakeCloudIdentity, type FakeCloudIdentity } from './cloud/fakeCloudIdentity';
 import { createMemoryCloud, type MemoryCloud } from './cloud/memoryCloud';
+import { createFakeAuthenticator, type FakeAuthenticator } from './fakeAuthenticator';
 import { createFakeNetwork, type FakeNetwork } from './fakePlatform';
+import { createFakeWidgetBridge, type FakeWidgetBridge } from './widgets/fakeWidgetBridge';
 
 /** The fakes that the dev entry, the tests and the benchmarks share. They run on Node too. */
 export interface StandIns {
@@ -12,6 +14,8 @@ export interface StandIns {
   network: FakeNetwork;
   billing: FakeBilling;
   notifier: FakeNotifier;
+  widgetBridge: FakeWidgetBridge;
+  authenticator: FakeAuthenticator;
   cloudIdentity: FakeCloudIdentity;
   memoryCloud: MemoryCloud;
 }
@@ -23,6 +27,8 @@ export function createStandIns(baseClock: Clock): StandIns {
     network: createFakeNetwork(),
     billing: createFakeBilling({ clock }),
     notifier: createFakeNotifier(),
+    widgetBridge: createFakeWidgetBridge(),
+    authenticator: createFakeAuthenticator(),
     cloudIdentity: createFakeCloudIdentity(),
     memoryCloud: createMemoryCloud(clock.getNow),
   };

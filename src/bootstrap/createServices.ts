@@ -1,5 +1,6 @@
 import { createDatabase } from '../db/database';
 import { DEFAULT_SETTINGS, settingsSchema } from '../domain/settings';
+import { createAppLockService } from '../services/app-lock/appLockService';
 import { createEntitlementService } from '../services/billing/entitlementService';
 import { createCalendarService } from '../services/calendar/calendarService';
 import { createStoredValue } from '../services/core/storedValue';
@@ -10,6 +11,8 @@ import { createRecordsService } from '../services/records/recordsService';
 import { createRemindersService } from '../services/reminders/remindersService';
 import type { AppDependencies, Services } from '../services/services';
 import { createSyncService } from '../services/sync/syncService';
+import { createTimerService } from '../services/timer/timerService';
+import { createWidgetsService } from '../services/widgets/widgetsService';
 import { createServiceRunner } from './serviceRunner';
 
 export function createServices(dependencies: AppDependencies): Services {
@@ -25,12 +28,22 @@ export function createServices(dependencies: AppDependencies): Services {
   const records = createRecordsService({ ...dependencies, database, calendar });
   const habits = createHabitsService({ records, calendar });
   const entitlement = createEntitlementService({ ...dependencies, database });
-  const core = { settings, localization, calendar, records, habits, entitlement };
 
-  const context = { ...dependencies, ...core, database };
-  const purge = createPurgeService(context);
+  const core = { settings, localization, calendar, habits, entitlement };
+  const context = { ...dependencies, ...core, database, records };
   const sync = createSyncService(context);
-  const reminders = createRemindersService(context);
+  const features = {
+    purge: createPurgeService(context),
+    sync,
+    reminders: createRemindersService(context),
+    widgets: createWidgetsService({ ...context, pullLatest: sync.pullLatest }),
+    timer: createTimerService(context),
+    appLock: createAppLockService(context),
+  };
+
+  function refreshRemindersAndWidgets() {
+    return Promise.all([features.reminders.reconcile(), features.widgets.refresh()]);
+  }
 
   return {
     platform,
@@ -38,21 +51,14 @@ export function createServices(dependencies: AppDependencies): Services {
     lifecycle,
     reportError,
     files,
+    records,
     ...core,
-    sync,
-    reminders,
-    ...createServiceRunner([
-      settings,
-      localization,
-      calendar,
-      habits,
-      entitlement,
-      purge,
-      sync,
-      reminders,
-    ]),
+    ...features,
+    ...createServiceRunner([...Object.values(core), ...Object.values(features)]),
     async flushSideEffects() {
-      await Promise.all([reminders.reconcile(), sync.synchronize()]);
+      await Promise.all([refreshRemindersAndWidgets(), sync.synchronize()]);
+      // Sync may have pulled changes, and a headless task ends before their debounce does.
+      await refreshRemindersAndWidgets();
     },
   };
 }

@@ -5,5 +5,6 @@ export async function runPeriodicWork(services: Services): Promise<void> {
   await services.start();
   services.calendar.readToday();
   await services.entitlement.refresh();
+  await services.widgets.importCheckIns();
   await services.flushSideEffects();
 }

@@ -1,6 +1,8 @@
 import type { SqlConnection } from '../db/sqlConnection';
 import type { Settings } from '../domain/settings';
 import type { DeviceLocale } from '../i18n/localization';
+import type { AppLockService } from './app-lock/appLockService';
+import type { DeviceAuthenticator } from './app-lock/deviceAuthenticator';
 import type { FileAccess } from './backup/fileAccess';
 import type { Billing } from './billing/billing';
 import type { EntitlementService } from './billing/entitlementService';
@@ -21,6 +23,9 @@ import type { RemindersService } from './reminders/remindersService';
 import type { LoadCloudBackend } from './sync/cloudBackend';
 import type { CloudIdentity } from './sync/cloudIdentity';
 import type { SyncService } from './sync/syncService';
+import type { TimerService } from './timer/timerService';
+import type { WidgetBridge } from './widgets/widgetBridge';
+import type { WidgetsService } from './widgets/widgetsService';
 
 /** Everything outside the app. Each entry point and each test supplies its own. */
 export interface AppDependencies {
@@ -35,6 +40,8 @@ export interface AppDependencies {
   billing: Billing;
   notifier: Notifier;
   files: FileAccess;
+  widgetBridge: WidgetBridge;
+  authenticator: DeviceAuthenticator;
   cloudIdentity: CloudIdentity;
   /** Null without a Firebase project, which shows as "Sync off". */
   loadCloudBackend: LoadCloudBackend | null;
@@ -52,6 +59,9 @@ export interface Services extends Pick<
   entitlement: EntitlementService;
   sync: SyncService;
   reminders: RemindersService;
+  widgets: WidgetsService;
+  timer: TimerService;
+  appLock: AppLockService;
   /** Opens the database and starts every service, once. After a failure it can be called again. */
   start(): Promise<void>;
   /** Stops every listener and timer. */
