@@ -56,7 +56,6 @@ function createOffering(plan: Plan): Offering {
     productId: PRODUCT_IDS[plan],
     displayPrice: `$${price}`,
     price,
-    currencyCode: 'USD',
   };
 }
 

@@ -65,7 +65,7 @@ export const legal = {
       },
       deletion: {
         title: 'Deleting your data',
-        body: 'A deleted habit can be restored for 30 days. After that its contents are erased from your phone and the cloud, leaving only a marker that tells your other devices to remove it.\n\n“Delete cloud data”, under Sync in Settings and on the purchase screen, erases the whole synced copy and your identifier, with or without a plan. Until you do that, the copy is kept. Removing the app erases what is on your phone. Neither cancels a subscription.',
+        body: 'A deleted habit can be restored for 30 days. After that its contents are erased from your phone and the cloud, leaving only a marker that tells your other devices to remove it.\n\n“Delete cloud data”, below and under Sync in Settings, erases the whole synced copy and your identifier, with or without a plan. Until you do that, the copy is kept. Removing the app erases what is on your phone. Neither cancels a subscription.',
       },
       contact: {
         title: 'Contact',

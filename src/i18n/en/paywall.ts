@@ -11,7 +11,7 @@ export const paywall = {
   storeName: { ios: 'the App Store', android: 'Google Play' },
   connecting: 'Connecting to the store…',
   unavailable: 'Store unavailable, try again',
-  unavailableHint: 'Check your connection. Plans appear as soon as the store answers.',
+  unavailableHint: 'Check that you are online and signed in to {{store}}.',
   plans: {
     monthly: {
       name: 'Monthly',
@@ -99,7 +99,10 @@ export const paywall = {
     upgradeTitle: 'Pay once, keep it for good',
     upgradeMessage:
       "Lifetime doesn't cancel your subscription. Cancel it in {{store}} afterwards so that you aren't charged again.",
-    cancelReminder:
-      "You have Lifetime, but your subscription still renews. Cancel it under Manage subscription so that you aren't charged again.",
+    cancelReminder: {
+      title: 'Your subscription still renews',
+      message:
+        "You no longer need it. Cancel it under Manage subscription so that you aren't charged again.",
+    },
   },
 } as const;

@@ -68,7 +68,7 @@ export const legal: Translated<typeof english> = {
       },
       deletion: {
         title: 'Eliminar tus datos',
-        body: 'Un hábito eliminado se puede recuperar durante 30 días. Después, su contenido se borra del teléfono y de la nube, y solo queda una marca que indica a tus otros dispositivos que lo quiten.\n\n«Eliminar datos de la nube», en Sincronización dentro de Ajustes y en la pantalla de compra, borra toda la copia sincronizada y tu identificador, tengas plan o no. Hasta que lo hagas, la copia se conserva. Al desinstalar la app se borra lo que hay en el teléfono. Ninguna de las dos cosas cancela la suscripción.',
+        body: 'Un hábito eliminado se puede recuperar durante 30 días. Después, su contenido se borra del teléfono y de la nube, y solo queda una marca que indica a tus otros dispositivos que lo quiten.\n\n«Eliminar datos de la nube», aquí abajo y en Ajustes > Sincronización, borra toda la copia sincronizada y tu identificador, tengas plan o no. Hasta que lo hagas, la copia se conserva. Al desinstalar la app se borra lo que hay en el teléfono. Ninguna de las dos cosas cancela la suscripción.',
       },
       contact: {
         title: 'Contacto',

@@ -17,7 +17,7 @@ export const paywall: Translated<typeof english> = {
   storeName: { ios: 'App Store', android: 'Google Play' },
   connecting: 'Conectando con la tienda…',
   unavailable: 'Tienda no disponible, inténtalo de nuevo',
-  unavailableHint: 'Comprueba tu conexión. Los planes aparecerán en cuanto la tienda responda.',
+  unavailableHint: 'Comprueba tu conexión y tu sesión en {{store}}.',
   plans: {
     monthly: {
       name: 'Mensual',
@@ -105,7 +105,10 @@ export const paywall: Translated<typeof english> = {
     upgradeTitle: 'Paga una vez y quédatelo',
     upgradeMessage:
       'El plan de por vida no cancela tu suscripción. Cancélala después en {{store}} para que no se te vuelva a cobrar.',
-    cancelReminder:
-      'Tienes el plan de por vida, pero tu suscripción sigue renovándose. Cancélala en Gestionar suscripción para que no se te vuelva a cobrar.',
+    cancelReminder: {
+      title: 'Tu suscripción sigue renovándose',
+      message:
+        'Ya no la necesitas. Cancélala en Gestionar suscripción para que no se te vuelva a cobrar.',
+    },
   },
 };

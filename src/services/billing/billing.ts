@@ -10,9 +10,8 @@ export interface Offering {
   productId: string;
   /** The recurring or one-time price, localized by the store. */
   displayPrice: string;
-  /** The same price in major units of `currencyCode`. */
+  /** The same price as a number, for comparing plans. */
   price: number;
-  currencyCode: string;
 }
 
 /** A definite answer from the store. */

@@ -5,7 +5,6 @@ export interface StoreProduct {
   productId: string;
   displayPrice: string;
   price: number;
-  currencyCode: string;
   /** The ISO 8601 duration of a free trial that this user is eligible for. */
   freeTrialPeriod: string | null;
 }

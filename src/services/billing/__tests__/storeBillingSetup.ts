@@ -8,7 +8,7 @@ export const NOW = Date.parse('2027-01-14T12:00:00.000Z');
 
 export function buildProduct(plan: Plan, freeTrialPeriod: string | null = null) {
   const productId = PRODUCT_IDS[plan];
-  return { productId, displayPrice: '2,99 €', price: 2.99, currencyCode: 'EUR', freeTrialPeriod };
+  return { productId, displayPrice: '2,99 €', price: 2.99, freeTrialPeriod };
 }
 
 /** An active monthly subscription from the App Store, bought yesterday. */

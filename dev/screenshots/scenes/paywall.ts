@@ -1,0 +1,75 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { MILLISECONDS_PER_DAY } from '../../../src/domain/calendar';
+import type { StoreBehaviour } from '../../billing/fakeBilling';
+import { navigateTo, waitForApp } from '../../browser/appDriver';
+import type { Scene } from '../scene';
+
+function setBehaviour(page: Page, behaviour: StoreBehaviour) {
+  return page.evaluate((value) => yeartileDev.standIns.billing.setBehaviour(value), behaviour);
+}
+
+function createLaunchScene(name: string, behaviour: StoreBehaviour): Scene {
+  return {
+    name,
+    ownership: 'none',
+    async open(page) {
+      await setBehaviour(page, behaviour);
+      await page.reload();
+      await waitForApp(page);
+    },
+  };
+}
+
+function createPurchaseScene(name: string, behaviour: StoreBehaviour): Scene {
+  return {
+    name,
+    ownership: 'none',
+    async open(page, t) {
+      const button = page.getByText(t('paywall.trial.buy', { price: '$2.99' }));
+      await button.waitFor();
+      await setBehaviour(page, behaviour);
+      await button.click();
+    },
+  };
+}
+
+const openPlan = (page: Page) => navigateTo(page, 'Plan');
+
+async function buyLifetime(page: Page, t: TFunction) {
+  await openPlan(page);
+  await page.getByText(t('paywall.plans.lifetime.buy', { price: '$49.99' })).click();
+}
+
+async function simulateOutage(page: Page) {
+  await setBehaviour(page, 'fail');
+  await page.evaluate((milliseconds) => {
+    yeartileDev.standIns.clock.advance(milliseconds);
+    return yeartileDev.services.entitlement.refresh();
+  }, 8 * MILLISECONDS_PER_DAY);
+}
+
+export const scenes: Scene[] = [
+  { name: 'paywall-plans', ownership: 'none' },
+  createLaunchScene('paywall-connecting', 'stall'),
+  createLaunchScene('paywall-unavailable', 'fail'),
+  createPurchaseScene('paywall-purchasing', 'stall'),
+  createPurchaseScene('paywall-cancelled', 'cancel'),
+  createPurchaseScene('paywall-refused', 'refuse'),
+  createPurchaseScene('paywall-failed', 'fail'),
+  createPurchaseScene('paywall-pending', 'pending'),
+  createPurchaseScene('paywall-trial-confirmed', 'normal'),
+  {
+    name: 'paywall-nothing-to-restore',
+    ownership: 'none',
+    open: (page, t) => page.getByText(t('paywall.restore')).click(),
+  },
+  { name: 'paywall-expired', ownership: 'expired' },
+  { name: 'paywall-outage', open: simulateOutage },
+  { name: 'plan-trial', ownership: 'trial', open: openPlan },
+  { name: 'plan-lifetime-with-subscription', open: buyLifetime },
+  { name: 'plan-grandfathered', ownership: 'grandfathered', open: openPlan },
+  { name: 'legal-terms', open: (page) => navigateTo(page, 'Terms') },
+  { name: 'legal-privacy', open: (page) => navigateTo(page, 'Privacy') },
+];
