@@ -1,0 +1,37 @@
+import { truncateText } from '../../domain/text';
+import type { Localization } from '../../i18n/localization';
+import { BYTES_PER_MEGABYTE, FILE_LIMITS } from './fileLimits';
+import type { ImportProblem, LineLocation, RecordLocation } from './importError';
+import type { Adjustment } from './importedFile';
+
+const MAX_QUOTED_LENGTH = 40;
+
+function shortenValue(value: string): string {
+  const shortValue = truncateText(value.slice(0, 2 * MAX_QUOTED_LENGTH), MAX_QUOTED_LENGTH);
+  return shortValue === value.trim() ? shortValue : `${shortValue}…`;
+}
+
+function describeLocation({ t }: Localization, location: LineLocation | RecordLocation): string {
+  if ('list' in location) return t('backup.location.record', { ...location });
+  const { line, member } = location;
+  return member === undefined
+    ? t('backup.location.line', { line })
+    : t('backup.location.memberLine', { line, member });
+}
+
+/** Returns the line under "This file can't be read": the cause, and where it is. */
+export function describeImportProblem(localization: Localization, problem: ImportProblem): string {
+  const { t } = localization;
+  const cause = t(`backup.problems.${problem.type}`, {
+    field: 'field' in problem ? problem.field : '',
+    value: 'value' in problem ? shortenValue(problem.value) : '',
+    megabyteLimit: FILE_LIMITS.byteCount / BYTES_PER_MEGABYTE,
+    recordLimit: FILE_LIMITS.recordCount,
+  });
+  const location = 'location' in problem ? problem.location : undefined;
+  return location === undefined ? cause : `${describeLocation(localization, location)}: ${cause}`;
+}
+
+export function describeAdjustment({ t }: Localization, { type, ...values }: Adjustment): string {
+  return t(`backup.adjustments.${type}`, values);
+}
