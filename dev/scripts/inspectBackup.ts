@@ -37,7 +37,8 @@ async function inspectBackup(): Promise<void> {
   if (path === undefined || otherArguments.length > 0 || !success) throw new Error(USAGE);
 
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const now = values.now === undefined ? toWallTime(Date.now(), timeZone) : parseWallTime(values.now);
+  const now =
+    values.now === undefined ? toWallTime(Date.now(), timeZone) : parseWallTime(values.now);
   checkByteCount((await stat(path)).size, FILE_LIMITS);
   const options = { today: now.day, timeZone, limits: FILE_LIMITS, dateOrder };
   const { records } = await parseImportFile(await readFile(path), options);
@@ -45,7 +46,8 @@ async function inspectBackup(): Promise<void> {
 }
 
 function describeError(error: unknown): string {
-  if (!(error instanceof ImportError)) return error instanceof Error ? error.message : String(error);
+  if (!(error instanceof ImportError))
+    return error instanceof Error ? error.message : String(error);
   const english = createLocalization({
     languageTags: ['en'],
     uses24HourClock: true,

@@ -14,10 +14,12 @@ export const backup = {
     headline: 'Your history is yours',
     intro: 'Save a copy anywhere you like. Exporting always works, with or without a plan.',
     backup: 'Backup file',
-    backupHint: 'Everything: habits, goals, entries, notes and reminders. Import it to get it all back.',
+    backupHint:
+      'Everything: habits, goals, entries, notes and reminders. Import it to get it all back.',
     backupAction: 'Export backup',
     spreadsheet: 'Spreadsheet',
-    spreadsheetHint: 'A CSV with one row for each habit and day, for Excel, Numbers or Sheets. It leaves out goals and reminders.',
+    spreadsheetHint:
+      'A CSV with one row for each habit and day, for Excel, Numbers or Sheets. It leaves out goals and reminders.',
     spreadsheetAction: 'Export spreadsheet',
     failed: "The file couldn't be exported. Check that your phone has free space, then try again.",
   },
@@ -69,7 +71,8 @@ export const backup = {
     archived: 'Archived',
     streaks: 'Streak: {{current}} · Best: {{best}}',
     confirmTitle: 'Replace your habits?',
-    confirmMessage: 'Entries, notes and reminders that are not in the file will be removed. A safety backup is made first.',
+    confirmMessage:
+      'Entries, notes and reminders that are not in the file will be removed. A safety backup is made first.',
     confirmRemoved_one: '{{count, number}} habit moves to Recently deleted.',
     confirmRemoved_other: '{{count, number}} habits move to Recently deleted.',
   },
@@ -77,10 +80,12 @@ export const backup = {
     title: 'Safety backups',
     restoreTitle: 'Restore',
     name: 'Safety backup',
-    intro: 'Yeartile keeps the last {{keptCount}} daily backups, and the last {{keptCount}} from before an import. Tap one to see what it holds and restore it.',
+    intro:
+      'Yeartile keeps the last {{keptCount}} daily backups, and the last {{keptCount}} from before an import. Tap one to see what it holds and restore it.',
     daily: 'Daily',
     import: 'Before an import',
-    footnote: 'They stay on this phone and are deleted with the app. To keep a copy elsewhere, use Export.',
+    footnote:
+      'They stay on this phone and are deleted with the app. To keep a copy elsewhere, use Export.',
     empty: 'No safety backups yet',
     emptyHint: 'Once you have a habit, one is made every day and before each import.',
     loadFailed: "Safety backups couldn't be listed",
@@ -101,20 +106,25 @@ export const backup = {
     unknownEncoding: 'It is not UTF-8 or UTF-16 text. From a spreadsheet, save it as “CSV UTF-8”.',
     malformedJson: 'Its JSON is damaged or cut short. Try exporting it again.',
     unknownJson: 'It is JSON, but not a Yeartile backup or a HabitKit export.',
-    unknownFormatVersion: 'Its “formatVersion” is {{value}}, which this version of Yeartile does not know. Updating the app may help.',
+    unknownFormatVersion:
+      'Its “formatVersion” is {{value}}, which this version of Yeartile does not know. Updating the app may help.',
     damagedZip: 'The zip is damaged or cut short. Try exporting it again.',
-    unknownZip: 'The zip has no Habits.csv from Loop. If it is a spreadsheet, save it as “CSV UTF-8”.',
+    unknownZip:
+      'The zip has no Habits.csv from Loop. If it is a spreadsheet, save it as “CSV UTF-8”.',
     unknownTable: 'It is not a backup, and no row names a “date” and a “habit” column.',
     missingColumn: 'The header has no “{{field}}” column.',
     unclosedQuote: 'A quotation mark is not closed, or has text after it.',
-    extraCells: 'There are more cells than columns. Put quotation marks around text or numbers that contain the separator.',
+    extraCells:
+      'There are more cells than columns. Put quotation marks around text or numbers that contain the separator.',
     invalidRecord: 'It is not a record with fields.',
     missingField: '“{{field}}” is missing.',
     invalidField: '“{{field}}” cannot be “{{value}}”.',
     invalidDate: '“{{value}}” in “{{field}}” is not a valid date. Write it like 2027-01-31.',
     invalidNumber: '“{{value}}” in “{{field}}” is not a valid amount.',
-    ambiguousDate: '“{{value}}” in “{{field}}” could have the day or the month first, and no other date in the file tells which.',
-    ambiguousNumber: '“{{value}}” in “{{field}}” could be thousands or a decimal. Write it without a thousands separator, or with two decimals.',
+    ambiguousDate:
+      '“{{value}}” in “{{field}}” could have the day or the month first, and no other date in the file tells which.',
+    ambiguousNumber:
+      '“{{value}}” in “{{field}}” could be thousands or a decimal. Write it without a thousands separator, or with two decimals.',
   },
   adjustments: {
     nameShortened: 'The name is shortened.',
@@ -126,31 +136,44 @@ export const backup = {
     assumedCount: 'The file has no target, so it is a count with a target of 1.',
     pauseAdded: 'It is archived, so it is paused after its last entry.',
     frequencyConverted: '{{times}} in {{dayCount}} days becomes {{perWeek}} a week.',
-    periodTargetConverted: '“At least {{amount, number}} in {{dayCount}} days” becomes any amount, {{perWeek}}× a week.',
+    periodTargetConverted:
+      '“At least {{amount, number}} in {{dayCount}} days” becomes any amount, {{perWeek}}× a week.',
     limitConverted: '“At most {{amount, number}}” becomes a quit habit: stay under {{target}}.',
-    periodLimitConverted: '“At most {{amount, number}} in {{dayCount}} days” becomes a quit habit: stay under {{target}} each day.',
+    periodLimitConverted:
+      '“At most {{amount, number}} in {{dayCount}} days” becomes a quit habit: stay under {{target}} each day.',
     targetRounded: 'The target of {{amount, number}} becomes {{target}}.',
-    scaled: 'The target and amounts are counted in units of {{factor, number}}. Notes keep the exact amounts.',
+    scaled:
+      'The target and amounts are counted in units of {{factor, number}}. Notes keep the exact amounts.',
     columnsIgnored: 'These columns are left out: {{columns}}.',
     notesShortened_one: '{{count, number}} long note is shortened.',
     notesShortened_other: '{{count, number}} long notes are shortened.',
-    amountsRounded_one: "{{count, number}} amount is rounded down. That day's note keeps the exact amount.",
-    amountsRounded_other: "{{count, number}} amounts are rounded down. Each day's note keeps the exact amount.",
-    amountsCapped_one: "{{count, number}} amount is too large and is capped. That day's note keeps the exact amount.",
-    amountsCapped_other: "{{count, number}} amounts are too large and are capped. Each day's note keeps the exact amount.",
+    amountsRounded_one:
+      "{{count, number}} amount is rounded down. That day's note keeps the exact amount.",
+    amountsRounded_other:
+      "{{count, number}} amounts are rounded down. Each day's note keeps the exact amount.",
+    amountsCapped_one:
+      "{{count, number}} amount is too large and is capped. That day's note keeps the exact amount.",
+    amountsCapped_other:
+      "{{count, number}} amounts are too large and are capped. Each day's note keeps the exact amount.",
     emptyValues_one: '{{count, number}} row has no value, and is not a check-in.',
     emptyValues_other: '{{count, number}} rows have no value, and are not check-ins.',
     partialDays_one: '{{count, number}} partial completion does not count by itself.',
     partialDays_other: '{{count, number}} partial completions do not count by themselves.',
     duplicatesJoined_one: '{{count, number}} row repeats a day. The larger amount is kept.',
     duplicatesJoined_other: '{{count, number}} rows repeat a day. The larger amount is kept.',
-    duplicatesReplaced_one: '{{count, number}} record appears twice. One copy is kept, the newer if they differ.',
-    duplicatesReplaced_other: '{{count, number}} records appear twice. One copy of each is kept, the newer if they differ.',
+    duplicatesReplaced_one:
+      '{{count, number}} record appears twice. One copy is kept, the newer if they differ.',
+    duplicatesReplaced_other:
+      '{{count, number}} records appear twice. One copy of each is kept, the newer if they differ.',
     remindersOmitted_one: '{{count, number}} reminder over the limit is left out.',
     remindersOmitted_other: '{{count, number}} reminders over the limit are left out.',
-    orphansKept_one: '{{count, number}} record belongs to a habit that is not in the file. It is kept, and shows once that habit is here.',
-    orphansKept_other: '{{count, number}} records belong to habits that are not in the file. They are kept, and show once those habits are here.',
-    orphansOmitted_one: '{{count, number}} record belongs to no habit in the file, and is left out.',
-    orphansOmitted_other: '{{count, number}} records belong to no habit in the file, and are left out.',
+    orphansKept_one:
+      '{{count, number}} record belongs to a habit that is not in the file. It is kept, and shows once that habit is here.',
+    orphansKept_other:
+      '{{count, number}} records belong to habits that are not in the file. They are kept, and show once those habits are here.',
+    orphansOmitted_one:
+      '{{count, number}} record belongs to no habit in the file, and is left out.',
+    orphansOmitted_other:
+      '{{count, number}} records belong to no habit in the file, and are left out.',
   },
 } as const;

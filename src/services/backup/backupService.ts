@@ -118,7 +118,11 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
   return {
     async exportBackup() {
       const allRecords = await runExclusive(() => readAllRecords(records));
-      const parts = await serializeExportFiles(allRecords, toTimestamp(clock.getNow()), FILE_LIMITS);
+      const parts = await serializeExportFiles(
+        allRecords,
+        toTimestamp(clock.getNow()),
+        FILE_LIMITS,
+      );
       await shareParts('yeartile-backup', 'json', parts);
     },
     async exportSpreadsheet() {

@@ -45,7 +45,9 @@ async function listRows(records: RecordSet, yieldToUi: () => Promise<void>): Pro
 
   const sortedRows: Row[][] = [];
   for (const rows of rowsByHabitId.values()) {
-    sortedRows.push([...rows.values()].sort((first, second) => (first.date < second.date ? -1 : 1)));
+    sortedRows.push(
+      [...rows.values()].sort((first, second) => (first.date < second.date ? -1 : 1)),
+    );
     await yieldToUi();
   }
   return sortedRows.flat();
@@ -57,7 +59,11 @@ export async function serializeSpreadsheets(
   limits: FileLimits,
 ): Promise<FileChunks[]> {
   const yieldToUi = createUiYielder();
-  const segments = await encodeSegments(await listRows(records, yieldToUi), serializeRows, yieldToUi);
+  const segments = await encodeSegments(
+    await listRows(records, yieldToUi),
+    serializeRows,
+    yieldToUi,
+  );
   return splitIntoParts(segments, limits).map((part) => [
     encodeText(HEADER_LINE),
     ...part.map((segment) => segment.bytes),

@@ -114,7 +114,9 @@ export async function planImport(
     return visitInChunks(records, yieldToUi, (record) => {
       const planned = habitsByFileId.get(record.habitId);
       const habitId = planned?.habit.id ?? resolveHabitId(record.habitId, purgedIds);
-      getList(planned ?? orphans).push(habitId === record.habitId ? record : { ...record, habitId });
+      getList(planned ?? orphans).push(
+        habitId === record.habitId ? record : { ...record, habitId },
+      );
     });
   }
   await assignRecords(file.records.entries, (content) => content.entries);

@@ -50,7 +50,11 @@ function listApplicableAdjustments({ adjustments, keepsSettings }: PlannedHabit)
   return adjustments.filter(({ type }) => !keepsSettings || !settingTypes.includes(type));
 }
 
-function previewHabit(planned: PlannedHabit, storedEntries: Entry[], today: DayIndex): HabitPreview {
+function previewHabit(
+  planned: PlannedHabit,
+  storedEntries: Entry[],
+  today: DayIndex,
+): HabitPreview {
   const { habit, storedHabit, entries } = planned;
   const summarize = (winner: Habit, winners: Entry[]) =>
     summarizeHabit(winner, applyEntries(EMPTY_HISTORY, winners), today);
@@ -83,7 +87,9 @@ export async function previewImport(
 
   const habits: HabitPreview[] = [];
   for (const planned of liveHabits) {
-    const storedEntries = await records.read(({ entries }) => entries.listByHabit(planned.habit.id));
+    const storedEntries = await records.read(({ entries }) =>
+      entries.listByHabit(planned.habit.id),
+    );
     habits.push(previewHabit(planned, storedEntries, today));
     await yieldToUi();
   }

@@ -12,7 +12,9 @@ import type { RecordsService } from '../records/recordsService';
 export async function readAllRecords(records: Pick<RecordsService, 'read'>): Promise<RecordSet> {
   const { habits, reminders, habitIds } = await records.read(async (repositories) => {
     const deletions = await repositories.deletions.listAll();
-    const purgedIds = new Set(deletions.filter((item) => item.isPurged).map((item) => item.habitId));
+    const purgedIds = new Set(
+      deletions.filter((item) => item.isPurged).map((item) => item.habitId),
+    );
     const storedHabits = await repositories.habits.listAll();
     const entryHabitIds = await repositories.entries.listHabitIds();
     const noteHabitIds = await repositories.notes.listHabitIds();

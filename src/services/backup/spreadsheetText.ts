@@ -23,7 +23,7 @@ export function toNameKey(name: string): string {
 /** Returns a function that numbers each name it has already returned: "Read", "Read (2)". */
 export function createUniqueNamer(): (name: string) => string {
   const useCounts = new Map<string, number>();
-  return function getUniqueName(name) {
+  return function getUniqueName(name): string {
     const useCount = (useCounts.get(toNameKey(name)) ?? 0) + 1;
     useCounts.set(toNameKey(name), useCount);
     return useCount === 1 ? name : getUniqueName(`${name} (${useCount})`);

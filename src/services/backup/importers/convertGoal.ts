@@ -6,7 +6,8 @@ import { type Goal, type GoalType, LIMITS, MAX_TARGETS } from '../../../domain/r
 import type { Adjustment } from '../importedFile';
 import type { SourceGoal, SourceHabit } from './sourceHabit';
 
-const MINUTES_UNIT_PATTERN = /^(min|mins|minutes?|minutos?|minuten|minuti|мин|минуты?|分钟|分)\.?$/i;
+const MINUTES_UNIT_PATTERN =
+  /^(min|mins|minutes?|minutos?|minuten|minuti|мин|минуты?|分钟|分)\.?$/i;
 
 /** Significant digits that survive binary floating-point arithmetic. */
 const AMOUNT_PRECISION = 12;

@@ -82,7 +82,7 @@ export async function readCsvRows(
   const csv = normalizeCsv(text, delimiter);
   const rows: CsvRow[] = [];
   let line = 1;
-  for (let startIndex = 0; startIndex < csv.length; ) {
+  for (let startIndex = 0; startIndex < csv.length;) {
     const parsedRows = parseChunk(csv, startIndex, delimiter);
     for (const row of parsedRows) {
       if (row.hasQuoteError) {

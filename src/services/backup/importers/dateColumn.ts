@@ -17,7 +17,8 @@ const SERIAL_EPOCH_DAY = toDayIndex('1899-12-30');
 const SERIAL_PATTERN = /^([2-7]\d{4})(?:[.,]\d+)?$/;
 
 const TIME_PATTERN = /(?:T|,? (?:at )?)\d{1,2}:\d\d.*$/;
-const YEAR_FIRST_PATTERN = /^(\d{4})[-/.年] ?(\d{1,2})[-/.月] ?(\d{1,2})[.日]?$|^(\d{4})(\d\d)(\d\d)$/;
+const YEAR_FIRST_PATTERN =
+  /^(\d{4})[-/.年] ?(\d{1,2})[-/.月] ?(\d{1,2})[.日]?$|^(\d{4})(\d\d)(\d\d)$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d\d)\.?$/;
 
 const MONTHS_BY_NAME = new Map(

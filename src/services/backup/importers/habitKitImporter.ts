@@ -156,7 +156,8 @@ export async function importHabitKit(json: unknown, context: ImportContext): Pro
 
   const sourceHabits: SourceHabit[] = [];
   for (const group of groups.values()) {
-    const references = group.completions.length > 0 ? group.completions : file.completions.slice(-1);
+    const references =
+      group.completions.length > 0 ? group.completions : file.completions.slice(-1);
     const toDate = (instant: number) => toDateNear(instant, references, context.timeZone);
     sourceHabits.push(await readHabit(group.habit, group, toDate, context));
     await context.yieldToUi();

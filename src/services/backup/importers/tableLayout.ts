@@ -12,7 +12,17 @@ const MAX_HEADER_INDEX = 50;
 const KEYWORDS = {
   date: ['calendardate', 'entrydate', 'date', 'fecha', 'day', 'dia'],
   habit: ['habitname', 'habit', 'habito', 'title', 'name', 'nombre', 'task', 'activity'],
-  value: ['value', 'valor', 'quantity', 'amount', 'cantidad', 'count', 'done', 'completed', 'status'],
+  value: [
+    'value',
+    'valor',
+    'quantity',
+    'amount',
+    'cantidad',
+    'count',
+    'done',
+    'completed',
+    'status',
+  ],
   note: ['commenttext', 'note', 'notes', 'nota', 'notas', 'comment', 'comments'],
   taskId: ['taskid'],
   entryType: ['entrytype'],
