@@ -1,4 +1,3 @@
-import { truncateText } from '../../domain/text';
 import type { Localization } from '../../i18n/localization';
 import { BYTES_PER_MEGABYTE, FILE_LIMITS } from './fileLimits';
 import type { ImportProblem, LineLocation, RecordLocation } from './importError';
@@ -7,8 +6,9 @@ import type { Adjustment } from './importedFile';
 const MAX_QUOTED_LENGTH = 40;
 
 function shortenValue(value: string): string {
-  const shortValue = truncateText(value.slice(0, 2 * MAX_QUOTED_LENGTH), MAX_QUOTED_LENGTH);
-  return shortValue === value.trim() ? shortValue : `${shortValue}…`;
+  const characters = Array.from(value.slice(0, 2 * MAX_QUOTED_LENGTH + 1));
+  if (characters.length <= MAX_QUOTED_LENGTH) return value;
+  return `${characters.slice(0, MAX_QUOTED_LENGTH).join('')}…`;
 }
 
 function describeLocation({ t }: Localization, location: LineLocation | RecordLocation): string {

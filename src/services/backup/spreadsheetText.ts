@@ -15,9 +15,13 @@ export function unescapeFormula(cell: string): string {
   return cell.startsWith("'") && FORMULA_PATTERN.test(cell) ? cell.slice(1) : cell;
 }
 
-/** Returns the form in which two spellings of a habit's name are equal. */
+/**
+ * Returns the form in which two spellings of a habit's name are equal. Imported habits derive their
+ * ids from it, so changing it would make a second import duplicate them.
+ */
 export function toNameKey(name: string): string {
-  return name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+  const spacedName = name.normalize('NFKC').replace(/[\s\p{Cc}]+/gu, ' ');
+  return spacedName.toLowerCase().trim().replace(/\.$/, '');
 }
 
 /** Returns a function that numbers each name it has already returned: "Read", "Read (2)". */

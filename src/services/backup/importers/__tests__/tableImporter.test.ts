@@ -26,6 +26,8 @@ test.each([
   ['empty rows', TABLE.replaceAll('\n', '\n,,,\n  \n')],
   ['a title above the header', `My habits; 2027\n\n${TABLE}`],
   ['a name in another case', TABLE.replace('13,Café', '13,CAFÉ')],
+  ['a period after a name', TABLE.replace('13,Café', '13,Café.')],
+  ['a NUL after a name', TABLE.replace('13,Café', '13,Café\0')],
   ['a decomposed accent', TABLE.replace('Café', 'Café'.normalize('NFD'))],
 ])('a table with %s gives the same records', async (_, content) => {
   expect((await parseFile(content)).records).toEqual((await parseFile(TABLE)).records);
