@@ -5,6 +5,8 @@ import { checkRecordCount } from '../fileLimits';
 import { ImportError, type LineLocation } from '../importError';
 import type { ImportContext } from '../importedFile';
 
+export const DELIMITERS = [',', ';', '\t', '|'];
+
 const CHUNK_LENGTH = 64 * 1024;
 
 export interface CsvRow extends LineLocation {

@@ -1,4 +1,3 @@
-import { visitInChunks } from '../chunkedLoop';
 import { checkRecordCount } from '../fileLimits';
 import { ImportError } from '../importError';
 import type { ImportContext, ImportedFile } from '../importedFile';
@@ -12,42 +11,16 @@ import {
   toKeyword,
 } from './columns';
 import { convertHabits } from './convertHabits';
-import { type CsvRow, readCsvRows } from './csvRows';
-import { createDateReader } from './dateColumn';
+import { type CsvRow, DELIMITERS, readCsvRows } from './csvRows';
 import { decodeText } from './decodeText';
-import {
-  addSourceDay,
-  createSourceHabit,
-  type SourceDay,
-  type SourceGoal,
-  type SourceHabit,
-} from './sourceHabit';
+import { addCheckmarks } from './loopCheckmarks';
+import { createSourceHabit, type SourceGoal, type SourceHabit } from './sourceHabit';
 import { readZipMembers } from './zipArchive';
 
 // The root Checkmarks.csv is left out: several versions of Loop write it wrongly.
 const MEMBER_PATTERN = /(?:^|\/)(?:Habits\.csv|(\d{3,})(?: [^/]*)?\/Checkmarks\.csv)$/;
 
-const DATE_COLUMN: Column = { name: 'Date', index: 0 };
-const VALUE_COLUMN: Column = { name: 'Value', index: 1 };
-const NOTE_INDEX = 2;
-
-/** Loop stores a numeric habit's amounts in thousandths. */
-const UNITS_PER_AMOUNT = 1000;
-
-type DayState = Omit<SourceDay, 'note'>;
-
-const DAY_STATES: [name: string, code: string, state: DayState][] = [
-  ['UNKNOWN', '-1', { amount: null, isSkipped: false }],
-  ['NO', '0', { amount: 0, isSkipped: false }],
-  // Filled in by the schedule, not checked in by the user.
-  ['YES_AUTO', '1', { amount: null, isSkipped: false }],
-  ['YES_MANUAL', '2', { amount: 1, isSkipped: false }],
-  ['SKIP', '3', { amount: 0, isSkipped: true }],
-];
-
-const DAY_STATES_BY_CELL = new Map(
-  DAY_STATES.flatMap(([name, code, state]) => [name, code].map((cell) => [cell, state] as const)),
-);
+const FIRST_CELL_LENGTH = 40;
 
 function findHabitColumns(header: CsvRow) {
   function getColumn(field: string, ...otherNames: string[]): Column {
@@ -85,7 +58,7 @@ function readGoal(row: CsvRow, columns: HabitColumns): SourceGoal {
   const times = readNumber(row, columns.times, 1);
   const dayCount = readNumber(row, columns.dayCount, 1);
   const habitType = toKeyword(getCell(row, columns.type));
-  if (habitType !== 'numerical' || !columns.targetValue || !getCell(row, columns.targetValue)) {
+  if (habitType !== 'numerical' || columns.targetValue === undefined) {
     return { type: 'frequency', dailyTarget: habitType === 'yesno' ? 1 : null, times, dayCount };
   }
   return {
@@ -107,28 +80,17 @@ function readHabit(row: CsvRow, columns: HabitColumns, key: string): SourceHabit
   });
 }
 
-function readDayState(row: CsvRow): DayState {
-  const state = DAY_STATES_BY_CELL.get(getCell(row, VALUE_COLUMN).toUpperCase());
-  return state ?? { amount: readNumber(row, VALUE_COLUMN, 0) / UNITS_PER_AMOUNT, isSkipped: false };
-}
-
-async function addCheckmarks(habit: SourceHabit, allRows: CsvRow[], context: ImportContext) {
-  // Versions before 2.3.1 write no header.
-  const rows = allRows[0] && findColumn(allRows[0], ['date']) ? allRows.slice(1) : allRows;
-  const readDate = await createDateReader(rows, { column: DATE_COLUMN }, context);
-  await visitInChunks(rows, context.yieldToUi, (row) => {
-    const note = row.cells.slice(NOTE_INDEX).filter(Boolean).join(', ');
-    addSourceDay(habit, readDate(row), { ...readDayState(row), note });
-  });
-}
-
 /** Reads the CSV zip of Loop Habit Tracker. */
 export async function importLoop(bytes: Uint8Array, context: ImportContext): Promise<ImportedFile> {
   const members = await readZipMembers(bytes, MEMBER_PATTERN, context);
   let rowCount = 0;
   async function readMember([member, content]: [string, Uint8Array]) {
     const text = await decodeText(content, context);
-    const rows = await readCsvRows(text, { delimiter: ',', member }, context);
+    // No first cell contains a delimiter. Loop writes commas, and a spreadsheet may change them.
+    const delimiter =
+      [...text.slice(0, FIRST_CELL_LENGTH)].find((character) => DELIMITERS.includes(character)) ??
+      ',';
+    const rows = await readCsvRows(text, { delimiter, member }, context);
     rowCount += rows.length;
     checkRecordCount(rowCount, context.limits);
     return rows;

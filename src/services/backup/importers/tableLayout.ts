@@ -1,9 +1,7 @@
 import { ImportError } from '../importError';
 import type { ImportSource } from '../importedFile';
 import { type Column, findColumn } from './columns';
-import { type CsvRow, peekCsvRows } from './csvRows';
-
-const DELIMITERS = [',', ';', '\t', '|'];
+import { type CsvRow, DELIMITERS, peekCsvRows } from './csvRows';
 
 /** How many title and empty rows may stand above the header. */
 const MAX_HEADER_INDEX = 50;

@@ -71,6 +71,22 @@ test('a zip that was packed again inside a directory is read', async () => {
   expect((await parseHabit(zip)).entries).toEqual({ '2027-01-13': 1 });
 });
 
+test('members that a spreadsheet saved again are read by their headers', async () => {
+  const zip = buildZip({
+    'Habits.csv': `${LOOP_HEADER}\n1,${RUN}`.replaceAll(',', ';'),
+    '001 Run/Checkmarks.csv': 'Notes;Value;Date;Checked\nFast;YES_MANUAL;13.01.2027;yes',
+  });
+  expect(await parseHabit(zip)).toMatchObject({
+    entries: { '2027-01-13': 1 },
+    notes: { '2027-01-13': 'Fast' },
+  });
+});
+
+test('an amount that is not a whole number of thousandths is refused', async () => {
+  const zip = buildNumericZip({ target: 2 }, ['2027-01-13,"12,000",']);
+  expect(await getProblem(zip)).toMatchObject({ type: 'invalidNumber', value: '12,000' });
+});
+
 test('a habit without Checkmarks.csv is reported', async () => {
   const { adjustments } = await parseHabit(
     buildZip({ 'Habits.csv': `${LOOP_HEADER}\n001,${RUN}` }),
