@@ -1,0 +1,4 @@
+import { describeBackendContract } from './backendContract';
+import { setUpEmulatorBackends } from './emulatorBackends';
+
+describeBackendContract(setUpEmulatorBackends());
