@@ -1,0 +1,90 @@
+import type { Database as SqlJsDatabase } from 'sql.js';
+
+import type { Transport } from '../../../dev/cloud/memorySession';
+import { createSqlJsDatabase } from '../../../dev/node/openSqlJsConnection';
+import { SyncError } from '../../../src/services/sync/syncError';
+import type { createMemoryEnvironment } from '../memoryEnvironment';
+import type { Fault } from './actions';
+
+/** Slightly more than a run with changes takes, so that a fault can hit any of its steps. */
+const REQUEST_COUNT_PER_RUN = 10;
+const STEP_COUNT_PER_RUN = 120;
+
+type Interference = Record<'editMeanwhile' | 'syncMeanwhile', () => Promise<unknown>>;
+
+/** A device whose process can be killed before any SQL statement, and around any request. */
+export async function createSimulatedDevice(
+  environment: ReturnType<typeof createMemoryEnvironment>,
+) {
+  const sqlite = await createSqlJsDatabase();
+  let stepsUntilKill = Infinity;
+
+  function takeStep() {
+    stepsUntilKill -= 1;
+    if (stepsUntilKill < 0) throw new Error('The process was killed');
+  }
+
+  const killableSqlite = {
+    exec(sql: string) {
+      // After a kill, SQLite rolls the open transaction back when the file is next opened.
+      if (sql !== 'ROLLBACK') takeStep();
+      return sqlite.exec(sql);
+    },
+    run(sql: string, parameters: never) {
+      takeStep();
+      return sqlite.run(sql, parameters);
+    },
+    prepare(sql: string, parameters: never) {
+      takeStep();
+      return sqlite.prepare(sql, parameters);
+    },
+  } as SqlJsDatabase;
+
+  let device = await environment.addDevice({ sqlite: killableSqlite });
+
+  const killableTransport: Transport = async (_name, send) => {
+    takeStep();
+    const response = send();
+    takeStep();
+    return response;
+  };
+
+  function createFaultyTransport({ kind, stepIndex }: Fault, interference: Interference): Transport {
+    let requestIndex = -1;
+    return async (_name, send) => {
+      requestIndex += 1;
+      if (kind === 'kill' || requestIndex !== stepIndex % REQUEST_COUNT_PER_RUN) return send();
+      if (kind === 'editMeanwhile' || kind === 'syncMeanwhile') {
+        await interference[kind]();
+        return send();
+      }
+      if (kind === 'dropResponse') send();
+      throw new SyncError('timeout', kind);
+    };
+  }
+
+  async function killDuringRun(stepIndex: number) {
+    const isOnline = await device.network.isOnline();
+    stepsUntilKill = stepIndex % STEP_COUNT_PER_RUN;
+    device.backend.setTransport(killableTransport);
+    await device.sync.synchronize();
+    stepsUntilKill = Infinity;
+    device = await environment.restartDevice(device);
+    device.network.setOnline(isOnline);
+  }
+
+  return {
+    /** Returns the services of the current process. */
+    getServices: () => device,
+    async synchronizeWithFault(fault: Fault, interference: Interference) {
+      if (fault.kind === 'kill') {
+        await killDuringRun(fault.stepIndex);
+      } else {
+        device.backend.setTransport(createFaultyTransport(fault, interference));
+        await device.sync.synchronize();
+      }
+      device.backend.setTransport(null);
+    },
+    close: () => sqlite.close(),
+  };
+}
