@@ -49,7 +49,10 @@ it('check 10: an offline check-in moves from Offline to idle and reaches the sec
   phone.network.setOnline(false);
   await waitForStatus(phone, 'offline');
   await phone.setValue(habitId, 3);
-  expect(phone.sync.state.getState()).toMatchObject({ status: { kind: 'offline' }, pendingCount: 1 });
+  expect(phone.sync.state.getState()).toMatchObject({
+    status: { kind: 'offline' },
+    pendingCount: 1,
+  });
   const previousSummary = tablet.getSummary(habitId);
 
   phone.network.setOnline(true);

@@ -1,6 +1,10 @@
 import { createFakeCloudIdentity } from '../../dev/cloud/fakeCloudIdentity';
 import { createSyncDevice, synchronizeInOrder } from './syncDevice';
-import { createFailingTransport, createMemoryEnvironment, createSyncedPair } from './memoryEnvironment';
+import {
+  createFailingTransport,
+  createMemoryEnvironment,
+  createSyncedPair,
+} from './memoryEnvironment';
 
 const IDLE = { kind: 'idle' };
 

@@ -49,7 +49,10 @@ it('keeps an edit made during the upload pending, and uploads it next', async ()
   });
 
   await phone.sync.synchronize();
-  expect(phone.sync.state.getState()).toMatchObject({ status: { kind: 'syncing' }, pendingCount: 1 });
+  expect(phone.sync.state.getState()).toMatchObject({
+    status: { kind: 'syncing' },
+    pendingCount: 1,
+  });
   phone.backend.setTransport(null);
   await synchronizeInOrder(phone, tablet);
 

@@ -26,20 +26,23 @@ it('lets Replace on one device win on the other, whose clock is days ahead', asy
 it.each([
   ['before', false],
   ['after', true],
-])('syncs a purged habit that is imported %s the device learns of the purge', async (_, hasPulled) => {
-  const { phone, tablet, habitId, advanceTime, cloud, addDevice } = await createSyncedPair();
-  await phone.setValue(habitId, 2);
-  const backup = await phone.readRecords();
-  await phone.records.execute(deleteHabit(habitId));
-  await phone.sync.synchronize();
-  advanceTime(31 * MILLISECONDS_PER_DAY);
-  cloud.purgeDeletedRecords();
-  const newPhone = await addDevice();
-  if (hasPulled) await newPhone.sync.synchronize();
+])(
+  'syncs a purged habit that is imported %s the device learns of the purge',
+  async (_, hasPulled) => {
+    const { phone, tablet, habitId, advanceTime, cloud, addDevice } = await createSyncedPair();
+    await phone.setValue(habitId, 2);
+    const backup = await phone.readRecords();
+    await phone.records.execute(deleteHabit(habitId));
+    await phone.sync.synchronize();
+    advanceTime(31 * MILLISECONDS_PER_DAY);
+    cloud.purgeDeletedRecords();
+    const newPhone = await addDevice();
+    if (hasPulled) await newPhone.sync.synchronize();
 
-  await newPhone.records.execute(importFile(backup, 'merge'));
-  await synchronizeInOrder(newPhone, tablet);
+    await newPhone.records.execute(importFile(backup, 'merge'));
+    await synchronizeInOrder(newPhone, tablet);
 
-  expect(tablet.listHabitNames()).toEqual(['Water']);
-  expect((await tablet.readRecords()).entries).toMatchObject([{ value: 2 }]);
-});
+    expect(tablet.listHabitNames()).toEqual(['Water']);
+    expect((await tablet.readRecords()).entries).toMatchObject([{ value: 2 }]);
+  },
+);

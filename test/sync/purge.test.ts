@@ -61,9 +61,9 @@ describe('after the cloud has purged a habit', () => {
     await synchronizeInOrder(tablet, phone, tablet);
 
     const records = await tablet.readRecords();
-    expect([records.habits, records.entries, records.reminders].map((list) => list.length)).toEqual([
-      1, 2, 1,
-    ]);
+    expect([records.habits, records.entries, records.reminders].map((list) => list.length)).toEqual(
+      [1, 2, 1],
+    );
     expect(await phone.readRecords()).toEqual(records);
   });
 

@@ -89,14 +89,12 @@ export async function createSyncDevice(options: SyncDeviceOptions) {
       (await records.read(({ entries }) => entries.find({ habitId, date })))?.value,
     listHabitNames: () => core.habits.state.getState().summaries.map(({ habit }) => habit.name),
     readRecords: () =>
-      records.read(
-        async (repositories): Promise<RecordSet> => ({
-          habits: await repositories.habits.listAll(),
-          entries: await repositories.entries.listAll(),
-          notes: await repositories.notes.listAll(),
-          reminders: await repositories.reminders.listAll(),
-        }),
-      ),
+      records.read(async (repositories): Promise<RecordSet> => ({
+        habits: await repositories.habits.listAll(),
+        entries: await repositories.entries.listAll(),
+        notes: await repositories.notes.listAll(),
+        reminders: await repositories.reminders.listAll(),
+      })),
   };
 }
 

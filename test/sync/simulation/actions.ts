@@ -36,9 +36,15 @@ const action = fc.oneof(
     arbitrary: createAction('importFile', { mode: fc.constantFrom('merge', 'replace') }),
   },
   { weight: 2, arbitrary: createAction('setOnline', { isOnline: fc.boolean() }) },
-  { weight: 1, arbitrary: createAction('setClockError', { dayCount: fc.integer({ min: -40, max: 40 }) }) },
+  {
+    weight: 1,
+    arbitrary: createAction('setClockError', { dayCount: fc.integer({ min: -40, max: 40 }) }),
+  },
   { weight: 2, arbitrary: createAction('purgeLocally', {}) },
-  { weight: 3, arbitrary: createAction('advanceTime', { hourCount: fc.constantFrom(1, 480, 768) }) },
+  {
+    weight: 3,
+    arbitrary: createAction('advanceTime', { hourCount: fc.constantFrom(1, 480, 768) }),
+  },
   { weight: 8, arbitrary: createAction('synchronize', { fault: fc.constant(null) }) },
   { weight: 7, arbitrary: createAction('synchronize', { fault }) },
 );

@@ -49,7 +49,10 @@ export async function createSimulatedDevice(
     return response;
   };
 
-  function createFaultyTransport({ kind, stepIndex }: Fault, interference: Interference): Transport {
+  function createFaultyTransport(
+    { kind, stepIndex }: Fault,
+    interference: Interference,
+  ): Transport {
     let requestIndex = -1;
     return async (_name, send) => {
       requestIndex += 1;

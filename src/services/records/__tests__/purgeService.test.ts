@@ -61,7 +61,9 @@ it('never purges a restored habit', async () => {
 it('keeps the record of a deletion that is not uploaded yet', async () => {
   const { launchAt, records, habitId } = await setUpDeletedHabit();
   launchAt(DAY_30);
-  expect(await records.read(({ habits }) => habits.listPending(1))).toMatchObject([{ id: habitId }]);
+  expect(await records.read(({ habits }) => habits.listPending(1))).toMatchObject([
+    { id: habitId },
+  ]);
 });
 
 it('removes the record of an uploaded deletion', async () => {
