@@ -155,6 +155,16 @@ describe('purchase verification', () => {
     expect(account.entitlement?.status).toBe('lifetime');
   });
 
+  it('names the purchase as the cause while the store is down', async () => {
+    const device = await createMemoryEnvironment().addDevice();
+    device.billing.setBehaviour('fail');
+    await device.addHabit();
+
+    await device.sync.synchronize();
+
+    expect(device.getStatus()).toEqual({ kind: 'error', cause: 'purchase' });
+  });
+
   it('still downloads when it fails, and names the purchase as the cause', async () => {
     const { phone, tablet, habitId, account } = await createSyncedPair();
     await tablet.setValue(habitId, 5, '2027-01-13');

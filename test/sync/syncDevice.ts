@@ -4,10 +4,10 @@ import type { Database as SqlJsDatabase } from 'sql.js';
 
 import { createFakeBilling, type FakeBilling, type Ownership } from '../../dev/billing/fakeBilling';
 import { createFakeCloudIdentity, type FakeCloudIdentity } from '../../dev/cloud/fakeCloudIdentity';
+import { createFakeNetwork } from '../../dev/fakePlatform';
 import { toDayIndex } from '../../src/domain/calendar';
 import { type HabitDraft, type RecordSet, toTimestamp } from '../../src/domain/records';
 import { createEntitlementService } from '../../src/services/billing/entitlementService';
-import { createEventChannel } from '../../src/services/core/observable';
 import type { PlatformName } from '../../src/services/core/platform';
 import { editEntry } from '../../src/services/records/dayCommands';
 import { createHabit } from '../../src/services/records/habitCommands';
@@ -28,19 +28,6 @@ export interface SyncDeviceOptions {
   sqlite?: SqlJsDatabase;
 }
 
-function createAdjustableNetwork() {
-  const onlineEvents = createEventChannel<boolean>();
-  let isOnline = true;
-  return {
-    isOnline: async () => isOnline,
-    subscribe: onlineEvents.subscribe,
-    setOnline(nextIsOnline: boolean) {
-      isOnline = nextIsOnline;
-      onlineEvents.emit(isOnline);
-    },
-  };
-}
-
 /** Builds the real records, entitlement and sync services on SQLite. Nothing is watching yet. */
 export async function createSyncDevice(options: SyncDeviceOptions) {
   const { backend, ownership = 'lifetime', platform = 'ios' } = options;
@@ -50,7 +37,7 @@ export async function createSyncDevice(options: SyncDeviceOptions) {
   const billing = options.billing ?? createFakeBilling({ ...core, purchaseId: randomUUID() });
   if (options.billing === undefined) billing.setOwnership(ownership);
 
-  const network = createAdjustableNetwork();
+  const network = createFakeNetwork();
   const reportedErrors: unknown[] = [];
   const reportError = (error: unknown) => void reportedErrors.push(error);
   const entitlement = createEntitlementService({ ...core, billing, platform, reportError });

@@ -32,7 +32,11 @@ export function createPurchaseVerifier(
       if (key === lastVerifiedKey || !isBehindStore(serverEntitlement, storeEntitlement)) return;
     }
 
-    const proof = await runWithTimeout(() => entitlement.getPurchaseProof());
+    const proof = await runWithTimeout(() => entitlement.getPurchaseProof()).catch(
+      (error: unknown) => {
+        throw new SyncError('purchase', 'the store gave no proof', { cause: error });
+      },
+    );
     if (proof !== null) {
       serverEntitlement = await session.verifyPurchase(proof);
       lastVerifiedKey = key;

@@ -1,4 +1,5 @@
-import type { Database as SqlJsDatabase } from 'sql.js';
+import { memoize } from 'es-toolkit';
+import type { BindParams, Database as SqlJsDatabase } from 'sql.js';
 
 import type { Transport } from '../../../dev/cloud/memorySession';
 import { createSqlJsDatabase } from '../../../dev/node/openSqlJsConnection';
@@ -12,11 +13,38 @@ const STEP_COUNT_PER_RUN = 120;
 
 type Interference = Record<'editMeanwhile' | 'syncMeanwhile', () => Promise<unknown>>;
 
+/** Calls `onStatement` before each statement. Preparing each only once makes a seed much faster. */
+function observeStatements(sqlite: SqlJsDatabase, onStatement: () => void) {
+  const getStatement = memoize((sql: string) => sqlite.prepare(sql));
+  return {
+    exec(sql: string) {
+      // After a kill, SQLite rolls the open transaction back when the file is next opened.
+      if (sql !== 'ROLLBACK') onStatement();
+      return sqlite.exec(sql);
+    },
+    run(sql: string, parameters: BindParams) {
+      onStatement();
+      getStatement(sql).run(parameters);
+    },
+    prepare(sql: string, parameters: BindParams) {
+      onStatement();
+      const statement = getStatement(sql);
+      statement.bind(parameters);
+      return {
+        step: () => statement.step(),
+        getAsObject: () => statement.getAsObject(),
+        free: () => statement.reset(),
+      };
+    },
+  } as SqlJsDatabase;
+}
+
 /** A device whose process can be killed before any SQL statement, and around any request. */
 export async function createSimulatedDevice(
   environment: ReturnType<typeof createMemoryEnvironment>,
 ) {
   const sqlite = await createSqlJsDatabase();
+  sqlite.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF');
   let stepsUntilKill = Infinity;
 
   function takeStep() {
@@ -24,22 +52,7 @@ export async function createSimulatedDevice(
     if (stepsUntilKill < 0) throw new Error('The process was killed');
   }
 
-  const killableSqlite = {
-    exec(sql: string) {
-      // After a kill, SQLite rolls the open transaction back when the file is next opened.
-      if (sql !== 'ROLLBACK') takeStep();
-      return sqlite.exec(sql);
-    },
-    run(sql: string, parameters: never) {
-      takeStep();
-      return sqlite.run(sql, parameters);
-    },
-    prepare(sql: string, parameters: never) {
-      takeStep();
-      return sqlite.prepare(sql, parameters);
-    },
-  } as SqlJsDatabase;
-
+  const killableSqlite = observeStatements(sqlite, takeStep);
   let device = await environment.addDevice({ sqlite: killableSqlite });
 
   const killableTransport: Transport = async (_name, send) => {

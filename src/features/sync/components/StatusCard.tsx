@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+
+import type { Localization } from '../../../i18n/localization';
+import { useLocalization } from '../../../i18n/LocalizationContext';
+import type { SyncProgress, SyncStatus } from '../../../services/sync/syncState';
+import { Card } from '../../../shared/components/Card';
+import { IconTile } from '../../../shared/components/IconTile';
+import { Metrics } from '../../../shared/components/Metrics';
+import { Text } from '../../../shared/components/Text';
+import { useAppStore } from '../../../store/AppContext';
+import { createThemedStyles } from '../../../theme/ThemeProvider';
+import { RADIUS, SPACING, SWATCHES } from '../../../theme/tokens';
+import { useAccountName } from '../hooks/useAccountName';
+
+const STATUS_TILES = {
+  idle: { icon: 'cloud-check-outline', colour: SWATCHES.green },
+  syncing: { icon: 'cloud-sync-outline', colour: SWATCHES.sky },
+  offline: { icon: 'wifi-off', colour: SWATCHES.amber },
+  error: { icon: 'cloud-alert-outline', colour: SWATCHES.red },
+  off: { icon: 'cloud-off-outline', colour: SWATCHES.slate },
+} as const;
+
+function describeProgress(progress: SyncProgress | null, { t, formatNumber }: Localization) {
+  if (progress === null) return t('sync.progress.starting');
+  const completed = formatNumber(progress.completedCount);
+  return progress.phase === 'download'
+    ? t('sync.progress.download', { count: progress.completedCount, amount: completed })
+    : t('sync.progress.upload', { completed, total: formatNumber(progress.totalCount) });
+}
+
+function describeStatus(status: SyncStatus, account: string, localization: Localization): string {
+  const { t } = localization;
+  switch (status.kind) {
+    case 'idle':
+      return t('sync.idleMessage');
+    case 'syncing':
+      return describeProgress(status.progress, localization);
+    case 'offline':
+      return t('sync.offlineMessage');
+    case 'error':
+      return t('sync.errorMessage', { cause: t(`sync.errorCause.${status.cause}`, { account }) });
+    case 'off':
+      return t(`sync.offReason.${status.reason}`, { account });
+  }
+}
+
+/** `children` holds what the user can do about the status. */
+export function StatusCard({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const localization = useLocalization();
+  const { t, formatNumber } = localization;
+  const account = useAccountName();
+  const { status, pendingCount } = useAppStore((state) => state.sync);
+  const lastSync = useAppStore((state) => state.describeLastSync());
+  const progress = status.kind === 'syncing' ? status.progress : null;
+  // A download has no total, since counting the documents would cost reads.
+  const share =
+    progress?.phase === 'upload' ? progress.completedCount / progress.totalCount : undefined;
+
+  const lastSyncMetric = { label: t('sync.lastSync'), value: lastSync ?? t('sync.never') };
+  const pendingMetric = { label: t('sync.changesWaiting'), value: formatNumber(pendingCount) };
+  const isOff = status.kind === 'off';
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <IconTile {...STATUS_TILES[status.kind]} size={64} />
+        <Text role="heading" aria-live="polite" variant="metric" isCentred style={styles.title}>
+          {t(`sync.status.${status.kind}`)}
+        </Text>
+        <Text tone="secondaryText" isCentred>
+          {describeStatus(status, account, localization)}
+        </Text>
+      </View>
+      {status.kind === 'syncing' && (
+        <View>
+          <ProgressBar
+            aria-label={t('sync.status.syncing')}
+            progress={share}
+            indeterminate={share === undefined}
+            color={STATUS_TILES.syncing.colour}
+            style={styles.progressBar}
+          />
+        </View>
+      )}
+      {children}
+      {(!isOff || lastSync !== null) && (
+        <View style={styles.metrics}>
+          <Metrics items={isOff ? [lastSyncMetric] : [lastSyncMetric, pendingMetric]} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colours) => ({
+  card: { gap: SPACING.lg },
+  summary: { alignItems: 'center', gap: SPACING.xs, paddingTop: SPACING.sm },
+  title: { marginTop: SPACING.sm },
+  progressBar: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colours.subtleFill },
+  metrics: { paddingTop: SPACING.lg, borderTopWidth: 1, borderTopColor: colours.border },
+}));
