@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from './platform';
 
 /** The read side of a service's state. */
-export type Observable<State> = Pick<StoreApi<State>, 'getState' | 'subscribe'>;
+export type Observable<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
 
 export interface EventChannel<Event> {
   emit(event: Event): void;
