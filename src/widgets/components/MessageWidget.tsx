@@ -9,7 +9,7 @@ import { WidgetLabel } from './WidgetLabel';
 import type { WidgetSize, WidgetTheme } from './widgetTheme';
 
 const LOGO_SIZE = 44;
-const MIN_HEIGHT_WITH_LOGO = 110;
+const MIN_SIDE_WITH_LOGO = 110;
 
 interface MessageWidgetProps {
   message: WidgetMessage;
@@ -19,12 +19,13 @@ interface MessageWidgetProps {
 
 export function MessageWidget({ message, size, theme }: MessageWidgetProps): ReactElement {
   const text = theme.text[message];
-  const hasLogo = size.height >= MIN_HEIGHT_WITH_LOGO;
+  const hasLogo = Math.min(size.width, size.height) >= MIN_SIDE_WITH_LOGO;
+  const paddingHorizontal = size.width >= MIN_SIDE_WITH_LOGO ? SPACING.md : SPACING.xs;
   return (
     <WidgetCard
       theme={theme}
       accessibilityLabel={text}
-      style={{ alignItems: 'center', justifyContent: 'center', padding: SPACING.sm }}
+      style={{ alignItems: 'center', justifyContent: 'center', paddingHorizontal }}
     >
       {hasLogo && (
         <SvgWidget

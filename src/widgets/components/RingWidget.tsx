@@ -40,7 +40,6 @@ export function RingWidget({ share, size, theme }: RingWidgetProps): ReactElemen
               size={Math.max(diameter / 5, 12)}
               colour={colours.text}
               isBold
-              isFixedSize
             />
           )}
         </FlexWidget>

@@ -36,7 +36,7 @@ function NeutralFace({ button: { content }, size, theme: { colours } }: ButtonFa
       }}
     >
       {'title' in content ? (
-        <WidgetLabel text={content.title} size={12} colour={colour} isBold isFixedSize />
+        <WidgetLabel text={content.title} size={12} colour={colour} isBold />
       ) : (
         <WidgetIcon name={content.symbol} size={size / 2} colour={colour} />
       )}
@@ -64,13 +64,7 @@ function ProgressFace({ button: { content, progress }, size, theme, palette }: B
       </OverlapWidget>
       <FlexWidget style={{ ...shape, ...CENTRED, borderWidth: 1.5, borderColor }}>
         {'title' in content ? (
-          <WidgetLabel
-            text={content.title}
-            size={13}
-            colour={theme.colours.text}
-            isBold
-            isFixedSize
-          />
+          <WidgetLabel text={content.title} size={13} colour={theme.colours.text} isBold />
         ) : (
           <WidgetIcon
             name={isFull ? 'check-bold' : 'check'}

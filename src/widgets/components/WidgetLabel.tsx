@@ -1,9 +1,10 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
+import { PixelRatio } from 'react-native';
 import { TextWidget } from 'react-native-android-widget';
 
 import type { IconName } from '../../shared/components/Icon';
-import { FONTS } from '../../theme/tokens';
+import { FIXED_SIZE_FONT_SCALE, FONTS } from '../../theme/tokens';
 import { ICON_FONT_FAMILY } from '../widgetKinds';
 import { toHexColour } from './widgetTheme';
 
@@ -14,21 +15,21 @@ interface WidgetLabelProps {
   isBold?: boolean;
   isCentred?: boolean;
   maxLines?: number;
-  /** Ignores the system's font scale, for text inside a drawing of fixed size. */
-  isFixedSize?: boolean;
 }
 
 export function WidgetLabel(props: WidgetLabelProps): ReactElement {
-  const { text, size, colour, isBold, isCentred, maxLines = 1, isFixedSize } = props;
+  const { text, size, colour, isBold, isCentred, maxLines = 1 } = props;
+  // A widget cannot scroll, so it follows the system's font scale only as far as its rows allow.
+  const fontScale = Math.min(PixelRatio.getFontScale(), FIXED_SIZE_FONT_SCALE);
   return (
     <TextWidget
       text={text}
       maxLines={maxLines}
       truncate="END"
-      allowFontScaling={!isFixedSize}
+      allowFontScaling={false}
       style={{
         fontFamily: isBold ? FONTS.semibold : FONTS.regular,
-        fontSize: size,
+        fontSize: size * fontScale,
         color: toHexColour(colour),
         textAlign: isCentred ? 'center' : 'left',
       }}

@@ -5,13 +5,14 @@ import {
   type WidgetColours,
   type WidgetHabitColours,
 } from '../../services/widgets/widgetContract';
+import { GRID_PITCH, SQUARE_RADIUS, SQUARE_SIDE } from '../../shared/grid/gridPaths';
 import { LOGO_COLOURS } from '../../theme/tokens';
 import type { WidgetSize } from './widgetTheme';
 
 // SVG documents for `SvgWidget`. They hold numbers and colours only, never text.
 
-const SQUARE_TO_PITCH_RATIO = 0.8;
-const SQUARE_CORNER_RATIO = 0.27;
+const SQUARE_TO_PITCH_RATIO = SQUARE_SIDE / GRID_PITCH;
+const SQUARE_CORNER_RATIO = SQUARE_RADIUS / SQUARE_SIDE;
 const OUTLINE_WIDTH = 1.5;
 const RING_STROKE_RATIO = 0.1;
 
