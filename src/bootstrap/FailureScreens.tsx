@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
@@ -7,6 +8,8 @@ import { EmptyState } from '../shared/components/EmptyState';
 import { IconTile } from '../shared/components/IconTile';
 import { Screen } from '../shared/components/Screen';
 import { Text } from '../shared/components/Text';
+import { FieldError } from '../shared/components/TextField';
+import { useServices } from '../store/AppContext';
 import { SWATCHES } from '../theme/tokens';
 
 interface FailureScreenProps {
@@ -42,5 +45,18 @@ export function StartupFailureScreen(
 }
 
 export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {
-  return <FailureScreen kind="crashed" cause={String(error)} onRetry={resetErrorBoundary} />;
+  const { t } = useLocalization();
+  const { backup } = useServices();
+  const exportBackup = useMutation({ mutationFn: backup.exportBackup });
+  return (
+    <FailureScreen kind="crashed" cause={String(error)} onRetry={resetErrorBoundary}>
+      <Button
+        label={t('common.crashed.export')}
+        variant="secondary"
+        isBusy={exportBackup.isPending}
+        onPress={exportBackup.mutate}
+      />
+      <FieldError message={exportBackup.isError ? t('common.crashed.exportFailed') : undefined} />
+    </FailureScreen>
+  );
 }

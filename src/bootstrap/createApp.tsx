@@ -26,7 +26,9 @@ export function createApp(services: Services): App {
   const context = { services, store: createAppStore(services) };
   const navigationRef = createNavigationContainerRef<RouteParams>();
   // Queries read SQLite and the platform's store, so they must run offline too.
-  const queryClient = new QueryClient({ defaultOptions: { queries: { networkMode: 'always' } } });
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always' } },
+  });
   preventAutoHideAsync().catch(services.reportError);
 
   function Root() {

@@ -1,6 +1,7 @@
 import { createDatabase } from '../db/database';
 import { DEFAULT_SETTINGS, settingsSchema } from '../domain/settings';
 import { createAppLockService } from '../services/app-lock/appLockService';
+import { createBackupService } from '../services/backup/backupService';
 import { createEntitlementService } from '../services/billing/entitlementService';
 import { createCalendarService } from '../services/calendar/calendarService';
 import { createStoredValue } from '../services/core/storedValue';
@@ -37,6 +38,7 @@ export function createServices(dependencies: AppDependencies): Services {
     sync,
     reminders: createRemindersService(context),
     widgets: createWidgetsService({ ...context, pullLatest: sync.pullLatest }),
+    backup: createBackupService({ ...context, pullLatest: sync.pullLatest }),
     timer: createTimerService(context),
     appLock: createAppLockService(context),
   };

@@ -7,4 +7,5 @@ export async function runPeriodicWork(services: Services): Promise<void> {
   await services.entitlement.refresh();
   await services.widgets.importCheckIns();
   await services.flushSideEffects();
+  await services.backup.takeDailyBackup();
 }

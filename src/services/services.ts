@@ -3,6 +3,7 @@ import type { Settings } from '../domain/settings';
 import type { DeviceLocale } from '../i18n/localization';
 import type { AppLockService } from './app-lock/appLockService';
 import type { DeviceAuthenticator } from './app-lock/deviceAuthenticator';
+import type { BackupService } from './backup/backupService';
 import type { FileAccess } from './backup/fileAccess';
 import type { Billing } from './billing/billing';
 import type { EntitlementService } from './billing/entitlementService';
@@ -60,6 +61,7 @@ export interface Services extends Pick<
   sync: SyncService;
   reminders: RemindersService;
   widgets: WidgetsService;
+  backup: BackupService;
   timer: TimerService;
   appLock: AppLockService;
   /** Opens the database and starts every service, once. After a failure it can be called again. */

@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '../services/services';
-import { createBackupSlice } from './slices/backupSlice';
 import { createEntitlementSlice } from './slices/entitlementSlice';
 import { createHabitsSlice } from './slices/habitsSlice';
 import { createMessageSlice } from './slices/messageSlice';
@@ -14,7 +13,6 @@ import type { AppState, AppStore } from './types';
 
 export function createAppStore(services: Services): AppStore {
   return createStore<AppState>((set, get) => ({
-    ...createBackupSlice(services, set, get),
     ...createEntitlementSlice(services, set, get),
     ...createHabitsSlice(services, set, get),
     ...createMessageSlice(services, set, get),

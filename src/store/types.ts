@@ -1,7 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../services/services';
-import type { BackupSlice } from './slices/backupSlice';
 import type { EntitlementSlice } from './slices/entitlementSlice';
 import type { HabitsSlice } from './slices/habitsSlice';
 import type { MessageSlice } from './slices/messageSlice';
@@ -11,8 +10,7 @@ import type { StartupSlice } from './slices/startupSlice';
 import type { SyncSlice } from './slices/syncSlice';
 import type { TimerSlice } from './slices/timerSlice';
 
-export type AppState = BackupSlice &
-  EntitlementSlice &
+export type AppState = EntitlementSlice &
   HabitsSlice &
   MessageSlice &
   RemindersSlice &

@@ -22,8 +22,8 @@ export const today = {
     import: 'Import from a backup or another app',
   },
   arriving: {
-    title: 'Your habits are on their way',
-    message: 'They will appear here as soon as they have synced.',
+    title: 'Looking for your habits',
+    message: 'If you use Yeartile on another device, your habits are on their way.',
   },
   ideas: {
     water: 'Water',

@@ -25,8 +25,8 @@ export const today: Translated<typeof english> = {
     import: 'Importar de una copia u otra app',
   },
   arriving: {
-    title: 'Tus hábitos están en camino',
-    message: 'Aparecerán aquí en cuanto se sincronicen.',
+    title: 'Buscando tus hábitos',
+    message: 'Si usas Yeartile en otro dispositivo, tus hábitos están en camino.',
   },
   ideas: {
     water: 'Agua',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import type { HabitDraft } from '../../../domain/records';
 import { useLocalization } from '../../../i18n/LocalizationContext';
@@ -11,6 +12,7 @@ import { EmptyState } from '../../../shared/components/EmptyState';
 import type { IconName } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { GridIllustration } from '../../../shared/grid/GridIllustration';
+import { useAppStore } from '../../../store/AppContext';
 import { SPACING, SWATCHES } from '../../../theme/tokens';
 
 type StarterIdea = Partial<HabitDraft> & { name: string; icon: IconName; colour: string };
@@ -46,6 +48,20 @@ function listStarterIdeas(t: TFunction): StarterIdea[] {
 export function NoHabits(): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
+  const isAwaitingFirstPull = useAppStore((state) => state.sync.isAwaitingFirstPull);
+  const openEditor = () => navigation.navigate('HabitEditor', {});
+
+  if (isAwaitingFirstPull) {
+    return (
+      <EmptyState
+        picture={<ActivityIndicator size="large" aria-label={t('common.loading')} />}
+        title={t('today.arriving.title')}
+        message={t('today.arriving.message')}
+      >
+        <Button label={t('today.empty.create')} variant="secondary" onPress={openEditor} />
+      </EmptyState>
+    );
+  }
   return (
     <>
       <EmptyState
@@ -53,10 +69,7 @@ export function NoHabits(): ReactElement {
         title={t('today.empty.title')}
         message={t('today.empty.message')}
       >
-        <Button
-          label={t('today.empty.create')}
-          onPress={() => navigation.navigate('HabitEditor', {})}
-        />
+        <Button label={t('today.empty.create')} onPress={openEditor} />
       </EmptyState>
       <Text role="heading" variant="overline" tone="secondaryText" isCentred>
         {t('today.empty.ideas')}
