@@ -9,6 +9,7 @@ import { createSettingsSlice } from './slices/settingsSlice';
 import { createStartupSlice } from './slices/startupSlice';
 import { createSyncSlice } from './slices/syncSlice';
 import { createTimerSlice } from './slices/timerSlice';
+import { createUnsavedTextsSlice } from './slices/unsavedTextsSlice';
 import type { AppState, AppStore } from './types';
 
 export function createAppStore(services: Services): AppStore {
@@ -21,5 +22,6 @@ export function createAppStore(services: Services): AppStore {
     ...createStartupSlice(services, set, get),
     ...createSyncSlice(services, set, get),
     ...createTimerSlice(services, set, get),
+    ...createUnsavedTextsSlice(services, set, get),
   }));
 }

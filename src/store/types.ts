@@ -9,6 +9,7 @@ import type { SettingsSlice } from './slices/settingsSlice';
 import type { StartupSlice } from './slices/startupSlice';
 import type { SyncSlice } from './slices/syncSlice';
 import type { TimerSlice } from './slices/timerSlice';
+import type { UnsavedTextsSlice } from './slices/unsavedTextsSlice';
 
 export type AppState = EntitlementSlice &
   HabitsSlice &
@@ -17,7 +18,8 @@ export type AppState = EntitlementSlice &
   SettingsSlice &
   StartupSlice &
   SyncSlice &
-  TimerSlice;
+  TimerSlice &
+  UnsavedTextsSlice;
 
 export type AppStore = StoreApi<AppState>;
 

@@ -18,6 +18,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+jest.mock('react-native-view-shot', () => ({
+  captureRef: jest.fn(async () => 'file:///cache/capture.png'),
+}));
 
 // Nothing is laid out under Jest, so FlashList is told that a tall window holds 100 dp rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

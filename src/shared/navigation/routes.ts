@@ -18,6 +18,7 @@ export type RouteParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   HabitDetail: HabitParams;
   Statistics: HabitParams;
+  NoteSearch: HabitParams;
   /** Without `year`, the past 53 weeks. */
   ShareYear: HabitParams & { year?: number };
   /** `focusValue` makes it the exact-value entry that a long press opens. */
