@@ -9,7 +9,7 @@ const {
   loadWidgetTranslations,
 } = require('./widgetResources');
 
-/** The shortest period that Android allows. These updates move the widgets on to the next day. */
+/** The shortest period that Android allows. It catches a changed time zone or entitlement. */
 const UPDATE_PERIOD_MILLISECONDS = 30 * 60 * 1000;
 
 const LOCK_SCREEN_ATTRIBUTES = { 'android:widgetCategory': 'home_screen|keyguard' };

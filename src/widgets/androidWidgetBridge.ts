@@ -1,5 +1,6 @@
 import { getWidgetInfo, requestWidgetUpdateById } from 'react-native-android-widget';
 
+import { scheduleWidgetUpdate } from '../../modules/widget-alarm';
 import type { CheckInInbox, WidgetBridge } from '../services/widgets/widgetBridge';
 import { renderWidget } from './renderWidget';
 import { WIDGET_NAMES } from './widgetKinds';
@@ -19,6 +20,7 @@ export function createAndroidWidgetBridge(inbox: CheckInInbox): WidgetBridge {
           });
         }
       }
+      await scheduleWidgetUpdate(update.validMilliseconds);
     },
   };
 }

@@ -20,7 +20,7 @@ jest.mock('@bacons/apple-targets', () => ({
   ),
 }));
 
-const update = { snapshot: buildSnapshot([]), content: null, selections: {} };
+const update = { snapshot: buildSnapshot([]), content: null, selections: {}, validMilliseconds: 0 };
 
 function readSwiftConstant(name: string) {
   return new RegExp(`${name} = "(\\w+)"`).exec(readSwiftSource('Model/SharedStore.swift'))?.[1];

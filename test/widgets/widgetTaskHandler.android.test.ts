@@ -1,5 +1,6 @@
 import { NativeModules } from 'react-native';
 
+import { scheduleWidgetUpdate } from '../../modules/widget-alarm';
 import { deleteHabit } from '../../src/services/records/habitCommands';
 import { COLOURS } from '../../src/theme/tokens';
 import type { WidgetName } from '../../src/widgets/widgetKinds';
@@ -7,6 +8,7 @@ import { TODAY } from '../support/builders';
 import { createAndroidLauncher } from './androidLauncher';
 import { WATER } from './snapshotBuilders';
 
+jest.mock('../../modules/widget-alarm');
 jest.mock('react-native-android-widget', () => {
   jest.requireActual('react-native').NativeModules.AndroidWidget = {};
   return jest.requireActual('react-native-android-widget');
@@ -109,7 +111,14 @@ describe('a tap', () => {
 });
 
 describe('past midnight', () => {
-  it("the periodic update clears yesterday's progress", async () => {
+  it('an update is scheduled for the moment at which the next day starts', async () => {
+    const widget = await placeWidget('HabitWidget', WATER, { now: `${TODAY}T23:00:00Z` });
+    await widget.settings.update((settings) => ({ ...settings, dayStartHour: 3 }));
+    await widget.sendAction('WIDGET_UPDATE');
+    expect(scheduleWidgetUpdate).toHaveBeenLastCalledWith(4 * 60 * 60 * 1000);
+  });
+
+  it("the update clears yesterday's progress", async () => {
     const widget = await placeWidget('HabitWidget', WATER);
     await widget.tap(ADD_WATER);
     widget.clock.setNow(`${TOMORROW}T00:10:00Z`);
@@ -117,7 +126,7 @@ describe('past midnight', () => {
     expect(widget.getTexts()).toContain('0/8 glasses');
   });
 
-  it('the periodic update resets the ring', async () => {
+  it('the update resets the ring', async () => {
     const widget = await placeWidget('RingWidget', {});
     await widget.widgets.checkIn({ habitId: widget.habitId, action: 'add', displayedDate: TODAY });
     expect(widget.getTexts()).toEqual(['1/1']);

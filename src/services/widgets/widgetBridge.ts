@@ -9,6 +9,8 @@ export interface WidgetUpdate {
   /** Today's content with the pending check-ins added; null without entitlement. */
   content: WidgetContent | null;
   selections: WidgetSelections;
+  /** How long `content` holds: the time until the next day starts. */
+  validMilliseconds: number;
 }
 
 /** A directory with one file for each check-in that the app has not recorded yet. */

@@ -3,7 +3,8 @@ import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
 import type { Database } from '../../db/database';
-import { toDayIndex } from '../../domain/calendar';
+import { type DayIndex, MINUTES_PER_HOUR, toDayIndex } from '../../domain/calendar';
+import { toInstant } from '../../domain/localTime';
 import type { Settings } from '../../domain/settings';
 import type { EntitlementService } from '../billing/entitlementService';
 import type { CalendarService } from '../calendar/calendarService';
@@ -76,6 +77,11 @@ export function createWidgetsService(dependencies: WidgetsDependencies): Widgets
     return work().finally(() => inboxMutex.release());
   }
 
+  function getMillisecondsUntil(day: DayIndex): number {
+    const minuteOfDay = settings.state.getState().dayStartHour * MINUTES_PER_HOUR;
+    return toInstant({ day, minuteOfDay }, clock.getTimeZone()) - clock.getNow();
+  }
+
   async function buildUpdate(): Promise<WidgetUpdate> {
     const checkIns = (await readCheckInFiles(inbox, reportError)).map((file) => file.checkIn);
     for (const { id } of checkIns) {
@@ -93,7 +99,12 @@ export function createWidgetsService(dependencies: WidgetsDependencies): Widgets
     const content = snapshot.access.isEntitled
       ? resolveWidgetContent(snapshot, checkIns, today)
       : null;
-    return { snapshot, content, selections: selections.state.getState() };
+    return {
+      snapshot,
+      content,
+      selections: selections.state.getState(),
+      validMilliseconds: getMillisecondsUntil(today + 1),
+    };
   }
 
   async function publishUpdate() {
