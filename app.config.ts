@@ -76,6 +76,7 @@ const config: ExpoConfig = {
     },
     // The template and libraries declare these for features that the app does not use.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -101,6 +102,7 @@ const config: ExpoConfig = {
       },
     ],
     'expo-sqlite',
+    './plugins/widgets',
   ],
 };
 

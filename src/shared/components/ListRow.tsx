@@ -59,15 +59,17 @@ export function ListRow({
 
 interface ChoiceRowProps extends Omit<RowContentProps, 'trailing'> {
   isSelected: boolean;
+  /** `checkbox` when several options can be selected. */
+  role?: 'radio' | 'checkbox';
   onPress(): void;
 }
 
-/** One option of a single choice. */
-export function ChoiceRow({ isSelected, onPress, ...content }: ChoiceRowProps): ReactElement {
+export function ChoiceRow(props: ChoiceRowProps): ReactElement {
+  const { isSelected, role = 'radio', onPress, ...content } = props;
   const { accentText, skippedOutline } = useColours();
   const icon = isSelected ? 'check-circle' : 'circle-outline';
   return (
-    <TouchableRipple role="radio" aria-checked={isSelected} onPress={() => onPress()}>
+    <TouchableRipple role={role} aria-checked={isSelected} onPress={() => onPress()}>
       <RowContent
         {...content}
         trailing={<Icon name={icon} colour={isSelected ? accentText : skippedOutline} />}
