@@ -1,7 +1,8 @@
 import type { FeatureRoute } from '../../shared/navigation/routes';
+import { OverviewDayScreen } from './screens/OverviewDayScreen';
 
-export const overviewRoutes: FeatureRoute[] = [];
+export { OverviewScreen } from './screens/OverviewScreen';
 
-export function OverviewScreen(): null {
-  return null;
-}
+export const overviewRoutes: FeatureRoute[] = [
+  { name: 'OverviewDay', component: OverviewDayScreen, presentation: 'sheet' },
+];

@@ -1,3 +1,6 @@
 import type { FeatureRoute } from '../../shared/navigation/routes';
+import { StatisticsScreen } from './screens/StatisticsScreen';
 
-export const statisticsRoutes: FeatureRoute[] = [];
+export const statisticsRoutes: FeatureRoute[] = [
+  { name: 'Statistics', component: StatisticsScreen },
+];

@@ -1,1 +1,40 @@
-export const statistics = {} as const;
+export const statistics = {
+  title: 'Statistics',
+  rate: '90-day rate',
+  dueDays_one: '{{metDayCount}} of {{count}} due day',
+  dueDays_other: '{{metDayCount}} of {{count}} due days',
+  trend: {
+    points_one: '{{count}} point',
+    points_other: '{{count}} points',
+    steady: 'Steady',
+    up: 'Up {{points}} on the 30 days before',
+    down: 'Down {{points}} on the 30 days before',
+    flat: 'About the same as the 30 days before',
+    footnote:
+      'The line is your 30-day rate. The arrow compares the last 30 days with the 30 before.',
+    summary: 'Your 30-day rate went from {{first}} to {{last}} over the last 90 days.',
+  },
+  weekdays: {
+    title: 'By weekday',
+    weakest: '{{weekday}} is your hardest day.',
+    noWeakest: 'No weekday stands out.',
+    checkIns: 'Check-ins in the last 90 days.',
+    cleanDays: 'Clean days in the last 90 days.',
+    notDue: 'not due',
+  },
+  totals: {
+    daysMet: 'Days met',
+    cleanDays: 'Clean days',
+    time: 'Total time',
+    count: 'In total',
+    slips: 'Slips',
+    rescues: 'Rescues',
+    hours: '{{hours, number}} h',
+    minutes: '{{minutes, number}} min',
+  },
+  notEnoughData: {
+    title: 'Not enough data',
+    progress: 'Your rate and trend appear after {{required}} due days. So far: {{dueDayCount}}.',
+    nothingDue: 'Nothing was due in the last 90 days. Your rate returns with the next due day.',
+  },
+} as const;

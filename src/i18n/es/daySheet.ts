@@ -1,4 +1,38 @@
 import type { daySheet as english } from '../en/daySheet';
 import type { Translated } from '../translationTypes';
 
-export const daySheet: Translated<typeof english> = {};
+export const daySheet: Translated<typeof english> = {
+  previousDay: 'Día anterior',
+  nextDay: 'Día siguiente',
+  status: {
+    future: 'Aún por llegar',
+    skipped: 'Omitido',
+    rescued: 'Rescatado',
+    met: 'Meta cumplida',
+    partial: 'A medias',
+    pending: 'Toca hoy',
+    missed: 'Sin hacer',
+    clean: 'Día limpio',
+    slipped: 'Desliz',
+    paused: 'En pausa',
+    notDue: 'Descanso',
+    beforeStart: 'Antes del inicio',
+  },
+  future: { title: 'Este día aún no ha llegado', message: 'Podrás rellenarlo cuando llegue.' },
+  value: 'Valor',
+  ofTarget: 'de {{amount}}',
+  slips_one: 'desliz',
+  slips_other: 'deslices',
+  invalidValue: 'Escribe un número entero entre 0 y {{max, number}}.',
+  markDone: 'Completar',
+  skip: 'Omitir día',
+  unskip: 'No omitir',
+  skipHint: 'Un día omitido mantiene tu racha y no cuenta en tus porcentajes.',
+  clear: 'Borrar',
+  startTimer: 'Iniciar temporizador',
+  note: 'Nota',
+  notePlaceholder: '¿Qué tal fue?',
+  noteTooLong: 'Una nota admite hasta {{max, number}} caracteres.',
+  notSaved: 'Aún no se ha guardado. Lo que escribiste sigue aquí para que puedas reintentarlo.',
+  closedUnsaved: 'No se guardó. {{reason}}',
+};

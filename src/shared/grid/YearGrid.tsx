@@ -6,7 +6,7 @@ import { Square, type Squares } from '../../domain/squares';
 import { useColours, useHabitPalette } from '../../theme/ThemeProvider';
 import { buildGridPaths, getGridSize, type GridMarks, SQUARE_RADIUS } from './gridPaths';
 
-interface YearGridProps extends GridMarks {
+export interface YearGridProps extends GridMarks {
   range: GridRange;
   squares: Squares;
   colour: string;

@@ -9,7 +9,7 @@ export const SQUARE_SIDE = 40;
 export const SQUARE_RADIUS = 11;
 const CORE_SIDE = SQUARE_SIDE - 2 * SQUARE_RADIUS;
 const OUTLINE_WIDTH = 4;
-const DOT_RADIUS = 6;
+export const DOT_RADIUS = 6;
 const CORNER_MARK_SIDE = 11;
 const CORNER_MARK_INSET = 7;
 
@@ -28,7 +28,7 @@ export interface GridPaths {
 }
 
 /** Returns the top-left corner of the square of `day`, in grid units. */
-function getSquareOrigin(range: GridRange, day: DayIndex): { x: number; y: number } {
+export function getSquareOrigin(range: GridRange, day: DayIndex): { x: number; y: number } {
   const offset = day - range.originDay;
   return {
     x: Math.floor(offset / DAYS_PER_WEEK) * GRID_PITCH,
@@ -89,4 +89,20 @@ export function buildGridPaths(range: GridRange, squares: Squares, marks: GridMa
 export function getGridSize(columnCount: number): { width: number; height: number } {
   const gap = GRID_PITCH - SQUARE_SIDE;
   return { width: columnCount * GRID_PITCH - gap, height: DAYS_PER_WEEK * GRID_PITCH - gap };
+}
+
+/** Returns the width of a column with its gap, in the units of `gridWidth`. */
+export function getPitch(columnCount: number, gridWidth: number): number {
+  return (GRID_PITCH * gridWidth) / getGridSize(columnCount).width;
+}
+
+/** Returns the day whose square is nearest to a point in grid units, or null outside `range`. */
+export function findDayAt(range: GridRange, x: number, y: number): DayIndex | null {
+  const halfGap = (GRID_PITCH - SQUARE_SIDE) / 2;
+  const column = Math.floor((x + halfGap) / GRID_PITCH);
+  const row = Math.floor((y + halfGap) / GRID_PITCH);
+  const day = range.originDay + column * DAYS_PER_WEEK + row;
+  return row >= 0 && row < DAYS_PER_WEEK && day >= range.firstDay && day <= range.lastDay
+    ? day
+    : null;
 }

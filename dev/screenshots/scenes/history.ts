@@ -1,0 +1,110 @@
+import type { Page } from '@playwright/test';
+
+import { toDayIndex } from '../../../src/domain/calendar';
+import { findHabitId, navigateTo } from '../../browser/appDriver';
+import type { Scene } from '../scene';
+
+const TODAY = toDayIndex('2027-01-14');
+
+async function openHabit(
+  page: Page,
+  name: string,
+  route: 'HabitDetail' | 'NoteSearch' | 'ShareYear' | 'Statistics' = 'HabitDetail',
+) {
+  await navigateTo(page, route, { habitId: await findHabitId(page, name) });
+}
+
+async function openDaySheet(page: Page, name: string, day: number, focusValue = false) {
+  await openHabit(page, name);
+  await navigateTo(page, 'DaySheet', { habitId: await findHabitId(page, name), day, focusValue });
+}
+
+function openOverview(page: Page) {
+  return navigateTo(page, 'Tabs', { screen: 'Overview' });
+}
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+/** Pauses "Meditate" from three days ago, until it is resumed. */
+async function pauseHabit(page: Page, isArchived: boolean) {
+  await page.evaluate(
+    async ({ habitId, archived }) => {
+      const habit = yeartileDev.store.getState().summariesById.get(habitId)?.habit;
+      if (habit === undefined) throw new Error(`No habit has the id ${habitId}`);
+      const pauses = [{ startDate: '2027-01-11', endDate: null }];
+      await yeartileDev.services.records.execute((transaction) =>
+        transaction.saveEdits('habits', [{ ...habit, archived, pauses }]),
+      );
+    },
+    { habitId: await findHabitId(page, 'Meditate'), archived: isArchived },
+  );
+  await openHabit(page, 'Meditate');
+}
+
+const SEEDED_SCENES: Record<string, NonNullable<Scene['open']>> = {
+  'detail-minutes': (page) => openHabit(page, 'Read'),
+  'detail-quit': (page) => openHabit(page, 'No smoking'),
+  'detail-per-week': (page) => openHabit(page, 'Morning run'),
+  'detail-paused': (page) => pauseHabit(page, false),
+  'detail-archived': (page) => pauseHabit(page, true),
+  'detail-deleted': (page) => navigateTo(page, 'HabitDetail', { habitId: 'deleted' }),
+  async 'detail-earlier-year'(page, t) {
+    await openHabit(page, 'Read');
+    await pressButton(page, t('habitDetail.grid.previousYear'));
+    await pressButton(page, t('habitDetail.grid.previousYear'));
+    await page.getByTestId('minimap').click();
+  },
+  async 'detail-history'(page) {
+    await openHabit(page, 'Read');
+    await page.getByTestId('minimap').hover();
+    await page.mouse.wheel(0, 560);
+  },
+  'detail-search': (page) => openHabit(page, 'Read', 'NoteSearch'),
+  async 'detail-search-no-results'(page, t) {
+    await openHabit(page, 'Read', 'NoteSearch');
+    await page
+      .getByRole('searchbox', { name: t('habitDetail.search.title') })
+      .or(page.getByRole('textbox'))
+      .fill('poetry');
+  },
+  'detail-share': (page) => openHabit(page, 'Read', 'ShareYear'),
+  'day-minutes': (page) => openDaySheet(page, 'Read', TODAY - 1),
+  'day-exact-value': (page) => openDaySheet(page, 'Read', TODAY, true),
+  'day-once': (page) => openDaySheet(page, 'Meditate', TODAY - 1),
+  'day-quit': (page) => openDaySheet(page, 'No smoking', TODAY - 1),
+  'day-future': (page) => openDaySheet(page, 'Water', TODAY + 1),
+  async 'day-skipped'(page, t) {
+    await openDaySheet(page, 'Meditate', TODAY);
+    await pressButton(page, t('daySheet.skip'));
+  },
+  async 'day-invalid-value'(page, t) {
+    await openDaySheet(page, 'Water', TODAY);
+    await page.getByRole('textbox', { name: t('daySheet.value') }).fill('100000');
+  },
+  'statistics-daily': (page) => openHabit(page, 'Read', 'Statistics'),
+  'statistics-per-week': (page) => openHabit(page, 'Morning run', 'Statistics'),
+  'statistics-quit': (page) => openHabit(page, 'No smoking', 'Statistics'),
+  async 'statistics-not-enough-data'(page) {
+    await openHabit(page, 'No smoking', 'Statistics');
+    await page.evaluate(() => {
+      yeartileDev.standIns.clock.setLocalTime('2026-04-14T09:41');
+      yeartileDev.services.calendar.readToday();
+    });
+  },
+  'overview-year': openOverview,
+  async 'overview-day'(page) {
+    await openOverview(page);
+    await navigateTo(page, 'OverviewDay', { day: TODAY - 1 });
+  },
+};
+
+export const scenes: Scene[] = [
+  ...Object.entries(SEEDED_SCENES).map(([name, open]): Scene => ({
+    name,
+    seed: 'realisticYear',
+    open,
+  })),
+  { name: 'overview-empty', open: openOverview },
+];

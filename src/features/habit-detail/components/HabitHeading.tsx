@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getDayProgress } from '../../../domain/dayProgress';
+import { getRescueTarget } from '../../../domain/rescue';
+import type { Timeline } from '../../../domain/timeline';
+import { describeGoal, describeSchedule } from '../../../i18n/habitText';
+import { useLocalization } from '../../../i18n/LocalizationContext';
+import { Button } from '../../../shared/components/Button';
+import { CheckInButton } from '../../../shared/components/CheckInButton';
+import { getHabitIcon } from '../../../shared/components/Icon';
+import { IconTile } from '../../../shared/components/IconTile';
+import { Text } from '../../../shared/components/Text';
+import { useAppStore } from '../../../store/AppContext';
+import { SPACING } from '../../../theme/tokens';
+
+/** The habit's name and goal, with the ways to record today. */
+export const HabitHeading = memo(function HabitHeading(props: {
+  timeline: Timeline;
+}): ReactElement {
+  const { habit, today } = props.timeline;
+  const habitId = habit.id;
+  const localization = useLocalization();
+  const navigation = useNavigation();
+  const checkIn = useAppStore((state) => state.checkIn);
+  const firstWeekday = useAppStore((state) => state.firstWeekday);
+  const isRescuing = useAppStore((state) => state.rescueDecisions.get(habitId) === 'accepted');
+  const progress = getDayProgress(props.timeline, today);
+  const rescueTarget = isRescuing ? getRescueTarget(habit, progress.goal) : null;
+  const goalText = describeGoal(localization, habit, habit);
+  const scheduleText = describeSchedule(localization, habit, firstWeekday);
+  const isOnceGoal = habit.goalType === 'once';
+
+  return (
+    <>
+      <View style={styles.row}>
+        <IconTile icon={getHabitIcon(habit)} colour={habit.colour} size={52} />
+        <View style={styles.texts}>
+          <Text role="heading" variant="metric">
+            {habit.name}
+          </Text>
+          <Text variant="caption" tone="secondaryText">
+            {isOnceGoal && habit.mode === 'build' ? scheduleText : `${goalText} · ${scheduleText}`}
+          </Text>
+        </View>
+        {!habit.archived && (
+          <CheckInButton
+            habit={habit}
+            progress={progress}
+            target={rescueTarget ?? undefined}
+            onPress={() => void checkIn(habitId)}
+            onLongPress={() =>
+              navigation.navigate('DaySheet', { habitId, day: today, focusValue: true })
+            }
+          />
+        )}
+      </View>
+      {habit.goalType === 'minutes' && !habit.archived && (
+        <Button
+          label={localization.t('daySheet.startTimer')}
+          icon="timer-outline"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate('Timer', { habitId })}
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1 },
+});

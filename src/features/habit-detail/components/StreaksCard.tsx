@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getRate } from '../../../domain/statistics';
+import type { HabitSummary } from '../../../domain/summary';
+import { describeStreak } from '../../../i18n/habitText';
+import { describeRate, TREND_ARROWS } from '../../../i18n/historyText';
+import { useLocalization } from '../../../i18n/LocalizationContext';
+import { Card } from '../../../shared/components/Card';
+import { Icon } from '../../../shared/components/Icon';
+import { Metrics } from '../../../shared/components/Metrics';
+import { Touchable } from '../../../shared/components/Touchable';
+import { useColours } from '../../../theme/ThemeProvider';
+import { SPACING } from '../../../theme/tokens';
+
+/** The streaks and the 90-day rate. The whole card leads to Statistics. */
+export const StreaksCard = memo(function StreaksCard(props: {
+  summary: HabitSummary;
+}): ReactElement {
+  const { habit, streaks, statistics } = props.summary;
+  const localization = useLocalization();
+  const { t } = localization;
+  const navigation = useNavigation();
+  const { secondaryText } = useColours();
+  const rateText = statistics.hasEnoughData
+    ? `${describeRate(localization, getRate(statistics))} ${TREND_ARROWS[statistics.trend.direction]}`
+    : describeRate(localization, null);
+  const items = [
+    {
+      label: t('habitDetail.currentStreak'),
+      value: describeStreak(localization, habit, streaks.current),
+    },
+    {
+      label: t('habitDetail.bestStreak'),
+      value: describeStreak(localization, habit, streaks.best),
+    },
+    { label: t('statistics.title'), value: rateText },
+  ];
+
+  return (
+    <Touchable
+      aria-label={items.map(({ label, value }) => `${label}: ${value}`).join('. ')}
+      onPress={() => navigation.navigate('Statistics', { habitId: habit.id })}
+    >
+      <Card importantForAccessibility="no-hide-descendants" style={styles.card}>
+        <Metrics items={items} />
+        <Icon name="chevron-right" size={20} colour={secondaryText} />
+      </Card>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
+});

@@ -1,0 +1,72 @@
+import { isNotNil } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { LineChart } from 'react-native-chart-kit/v2';
+
+import { toDateParts } from '../../../domain/calendar';
+import { computeTrendLine } from '../../../domain/statistics';
+import type { Timeline } from '../../../domain/timeline';
+import { describeRate } from '../../../i18n/historyText';
+import { useLocalization } from '../../../i18n/LocalizationContext';
+import { CARD_HORIZONTAL_INSET } from '../../../shared/components/Card';
+import { useContentWidth } from '../../../shared/components/Screen';
+import { useColours, useHabitPalette } from '../../../theme/ThemeProvider';
+import { TYPOGRAPHY } from '../../../theme/tokens';
+
+const HEIGHT = 180;
+const MONTH_LABEL_DAY = 15;
+/** The axis starts at the highest of these under the whole line, so noise never looks like a trend. */
+const AXIS_MINIMUMS = [0.6, 0.2, 0];
+
+/** The 30-day rate that ends on each of the last 90 days. */
+export function TrendChart({ timeline }: { timeline: Timeline }): ReactElement {
+  const localization = useLocalization();
+  const { t, formatDay, formatPercent } = localization;
+  const colours = useColours();
+  const { base } = useHabitPalette(timeline.habit.colour);
+  const width = useContentWidth() - CARD_HORIZONTAL_INSET;
+  const points = computeTrendLine(timeline).map(({ day, rate }) => ({ day, rate }));
+  const rates = points.map(({ rate }) => rate).filter(isNotNil);
+  const axisMinimum = AXIS_MINIMUMS.find((minimum) => rates.every((rate) => rate >= minimum)) ?? 0;
+
+  function formatMonthLabel(day: number) {
+    return toDateParts(day).dayOfMonth === MONTH_LABEL_DAY ? formatDay(day, 'month') : '';
+  }
+
+  return (
+    <LineChart
+      accessibilityLabel={t('statistics.trend.summary', {
+        first: describeRate(localization, rates.at(0) ?? null),
+        last: describeRate(localization, rates.at(-1) ?? null),
+      })}
+      data={points}
+      xKey="day"
+      series={[{ yKey: 'rate', color: base, strokeWidth: 2.5 }]}
+      width={width}
+      height={HEIGHT}
+      curve="monotone"
+      area
+      areaFill={{ fromOpacity: 0.22, toOpacity: 0.03 }}
+      showDots={false}
+      selectedIndex={points.length - 1}
+      activeDot={{ radius: 4.5, fill: base, stroke: colours.card, strokeWidth: 2 }}
+      showHorizontalGridLines
+      legend={false}
+      yDomain={[axisMinimum, 1]}
+      labelStrategy="show"
+      formatXLabel={(day) => formatMonthLabel(Number(day))}
+      formatYLabel={formatPercent}
+      theme={{
+        background: colours.card,
+        plotBackground: colours.card,
+        grid: colours.border,
+        axis: colours.border,
+        text: colours.text,
+        mutedText: colours.secondaryText,
+        typography: {
+          fontFamily: TYPOGRAPHY.small.fontFamily,
+          axisLabelSize: TYPOGRAPHY.small.fontSize,
+        },
+      }}
+    />
+  );
+}
