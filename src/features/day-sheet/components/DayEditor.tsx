@@ -41,6 +41,7 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
   const noteDraft = useNoteDraft(habit.id, day, notes);
 
   const [isNoteFocused, setIsNoteFocused] = useState(false);
+  const [shouldFocusValue, setShouldFocusValue] = useState(focusValue);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isLowWindow = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const showsOnlyNote = isNoteFocused && isKeyboardVisible && isLowWindow;
@@ -67,6 +68,12 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
     if (await saveAndClose()) navigation.navigate('Timer', { habitId: habit.id });
   }
 
+  function handleNoteFocusChange(isFocused: boolean) {
+    setIsNoteFocused(isFocused);
+    // The value field remounts after `showsOnlyNote`, and must not take the focus again.
+    setShouldFocusValue(false);
+  }
+
   const controlProps = { habit, progress, onEdit: (edit: EntryEdit) => void applyEdit(edit) };
   return (
     <>
@@ -78,7 +85,7 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
             <ValueStepper
               {...controlProps}
               draft={valueDraft}
-              autoFocus={focusValue && goalType !== 'once' && !isNoteFocused}
+              autoFocus={shouldFocusValue && goalType !== 'once'}
             />
           )}
           <DayActions
@@ -91,7 +98,7 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
       <NoteField
         draft={noteDraft}
         isLoaded={notes.data !== undefined}
-        onFocusChange={setIsNoteFocused}
+        onFocusChange={handleNoteFocusChange}
       />
       <Button label={t('common.done')} colour={habit.colour} onPress={() => void saveAndClose()} />
     </>
