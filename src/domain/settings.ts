@@ -3,12 +3,14 @@ import * as z from 'zod/mini';
 import type { Weekday } from './calendar';
 
 export const MAX_DAY_START_HOUR = 6;
+export const WEEK_STARTS = ['monday', 'sunday', 'saturday', 'device'] as const;
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 /** Preferences of one device. They are neither synced nor exported. */
 export const settingsSchema = z.object({
-  weekStart: z._default(z.enum(['monday', 'sunday', 'saturday', 'device']), 'monday'),
+  weekStart: z._default(z.enum(WEEK_STARTS), 'monday'),
   dayStartHour: z._default(z.int().check(z.gte(0), z.lte(MAX_DAY_START_HOUR)), 0),
-  appearance: z._default(z.enum(['system', 'light', 'dark']), 'system'),
+  appearance: z._default(z.enum(APPEARANCES), 'system'),
   todayLayout: z._default(z.enum(['grid', 'compact']), 'grid'),
   isAppLockEnabled: z._default(z.boolean(), false),
 });

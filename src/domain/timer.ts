@@ -9,6 +9,7 @@ import {
 import { getGoalOn } from './goals';
 import { type Habit, idSchema, localDateSchema, MAX_TARGETS } from './records';
 
+export const SECONDS_PER_MINUTE = 60;
 const MAX_ELAPSED_MILLISECONDS = MILLISECONDS_PER_DAY;
 
 /** A stopwatch for one habit. It stays on its device until its minutes are added to an entry. */

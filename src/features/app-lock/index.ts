@@ -1,9 +1,6 @@
-import type { ReactNode } from 'react';
-
 import type { FeatureRoute } from '../../shared/navigation/routes';
+import { AppLockScreen } from './screens/AppLockScreen';
 
-export const appLockRoutes: FeatureRoute[] = [];
+export { AppLockGate } from './components/AppLockGate';
 
-export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
-  return children;
-}
+export const appLockRoutes: FeatureRoute[] = [{ name: 'AppLock', component: AppLockScreen }];

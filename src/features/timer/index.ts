@@ -1,3 +1,6 @@
 import type { FeatureRoute } from '../../shared/navigation/routes';
+import { TimerScreen } from './screens/TimerScreen';
 
-export const timerRoutes: FeatureRoute[] = [];
+export const timerRoutes: FeatureRoute[] = [
+  { name: 'Timer', component: TimerScreen, presentation: 'modal' },
+];

@@ -1,1 +1,36 @@
-export const settings = {} as const;
+export const settings = {
+  sections: { data: 'Your data', habits: 'Habits', preferences: 'Preferences', about: 'About' },
+  export: 'Export',
+  exportHint: 'Backup file or spreadsheet',
+  import: 'Import',
+  importHint: 'From a backup or another app',
+  safetyBackups: 'Safety backups',
+  safetyBackupsHint: 'Automatic copies on this device',
+  manageHabitsHint: 'Reorder and archive',
+  pauseAllHint: 'Take a break, keep your streaks',
+  notSetUp: 'Not set up',
+  compactToday: 'Compact Today',
+  compactTodayHint: 'Cards without grids',
+  version: 'Yeartile {{version}}',
+  weekStart: {
+    title: 'Week start',
+    intro: 'The day that comes first in grids, weekday pickers and charts.',
+    device: 'Same as this device',
+    weeklyGoalsTitle: 'Weekly goals always run Monday to Sunday',
+    weeklyGoalsMessage: 'Your streaks stay the same whichever day you choose.',
+  },
+  dayStart: {
+    title: 'Day starts at',
+    intro: 'Up late? Check-ins before this time count for the day before.',
+    midnight: 'Midnight',
+    footnote:
+      'Today, smart rescue, reminders and widgets all follow it. Past check-ins keep their dates.',
+  },
+  appearance: {
+    title: 'Appearance',
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+    footnote: 'System switches between light and dark with your device.',
+  },
+} as const;

@@ -1,1 +1,45 @@
-export const timer = {} as const;
+export const timer = {
+  ready: 'Ready',
+  running: 'Timer running',
+  paused: 'Timer paused',
+  start: 'Start',
+  pause: 'Pause',
+  resume: 'Resume',
+  finish: 'Finish',
+  backgroundHint: 'The timer keeps going when you leave the app.',
+  countsForToday: 'Counts for today',
+  countsForDate: 'Counts for {{date}}',
+  progress: {
+    build: '{{minutes, number}} of {{target, number}} min',
+    quit: '{{minutes, number}} min · stay under {{target, number}}',
+    reached: 'Goal reached · {{minutes, number}} min',
+  },
+  banner: {
+    pause: 'Pause the timer for {{name}}',
+    resume: 'Resume the timer for {{name}}',
+    openHint: 'Opens the timer',
+  },
+  review: {
+    minutes: 'Minutes to add',
+    add_one: 'Add {{count, number}} minute',
+    add_other: 'Add {{count, number}} minutes',
+    addUnknown: 'Add minutes',
+    added_one: '{{name}}: {{count, number}} minute added',
+    added_other: '{{name}}: {{count, number}} minutes added',
+    invalid: 'Enter a whole number from 1 to {{max, number}}.',
+    back: 'Back to the timer',
+    limitTitle: 'The timer ran for a day or more',
+    limitMessage: 'Enter the minutes that you really spent.',
+  },
+  discard: {
+    action: 'Discard timer',
+    title: 'Discard this timer?',
+    message: "Its time won't be added to your habit.",
+    confirm: 'Discard',
+    keep: 'Keep',
+  },
+  notMinutes: {
+    title: "This habit doesn't count minutes",
+    message: 'Set its goal to minutes in the editor to use a timer.',
+  },
+} as const;

@@ -1,4 +1,61 @@
 import type { manageHabits as english } from '../en/manageHabits';
 import type { Translated } from '../translationTypes';
 
-export const manageHabits: Translated<typeof english> = {};
+export const manageHabits: Translated<typeof english> = {
+  title: 'Gestionar hábitos',
+  emptyMessage: 'Cuando tengas alguno, aquí podrás ordenarlos y archivarlos.',
+  reorderHint: 'Mantén y arrastra para cambiar el orden en Hoy. Toca para editar.',
+  allArchived: 'Todos tus hábitos están archivados.',
+  editHint: 'Abre el editor',
+  moveUp: 'Subir',
+  moveDown: 'Bajar',
+  moved: '{{name}} está ahora en el puesto {{position}} de {{habitCount}}',
+  archived: 'Archivados',
+  archiveHabit: 'Archivar {{name}}',
+  archivedMessage: 'Archivado: {{name}}',
+  archiveFootnote:
+    'Al archivar un hábito, se oculta y sus recordatorios se detienen. Su historial y su racha se conservan.',
+  unarchive: 'Desarchivar',
+  unarchiveHabit: 'Desarchivar {{name}}',
+  bestStreak: 'Mejor racha: {{streak}}',
+  deleted: {
+    title: 'Eliminados hace poco',
+    daysLeft_one: 'Queda {{count}} día',
+    daysLeft_other: 'Quedan {{count}} días',
+    restore: 'Restaurar',
+    restoreHabit: 'Restaurar {{name}}',
+    restored: 'Restaurado: {{name}}',
+    retention:
+      'Un hábito eliminado se guarda aquí {{dayCount}} días con sus registros y sus notas. Después se borra para siempre.',
+    emptyTitle: 'No hay nada eliminado',
+    errorTitle: 'No se ha podido abrir la lista',
+    errorMessage: 'No se ha perdido nada. Inténtalo de nuevo.',
+  },
+  pause: {
+    title: 'Pausar {{name}}',
+    allTitle: 'Pausar todos',
+    intro: 'Los días en pausa no rompen rachas ni bajan porcentajes, y no tienen recordatorios.',
+    kinds: {
+      untilResumed: { title: 'Hasta que lo reanude', hint: 'Empieza hoy' },
+      untilDate: { title: 'Hasta una fecha', hint: 'Se reanuda solo' },
+      past: { title: 'Fechas pasadas', hint: 'Un viaje o una enfermedad que ya pasó' },
+    },
+    firstDay: 'Primer día',
+    lastDay: 'Último día',
+    save_one: 'Pausar el hábito',
+    save_other: 'Pausar {{count}} hábitos',
+    saved: 'En pausa: {{dates}}',
+    fromDate: 'Desde el {{date}}',
+    listTitle: 'Pausas',
+    listFootnote: 'Si quitas una pausa, sus días vuelven a contar.',
+    status: { upcoming: 'Prevista', running: 'En curso', ended: 'Terminada' },
+    habitCount_one: '{{count}} hábito',
+    habitCount_other: '{{count}} hábitos',
+    remove: 'Quitar la pausa: {{dates}}',
+    removed: 'Pausa quitada',
+    emptyTitle: 'No hay hábitos que pausar',
+    emptyMessage: 'Cuando necesites un descanso, una pausa protege todas tus rachas.',
+    archivedTitle: 'Este hábito está archivado',
+    archivedMessage: 'Seguirá en pausa hasta que lo desarchives.',
+  },
+};

@@ -1,0 +1,93 @@
+import type { Page } from '@playwright/test';
+
+import { findHabitId, navigateTo } from '../../browser/appDriver';
+import type { Scene } from '../scene';
+
+const seed = 'realisticYear';
+const HOLD_MILLISECONDS = 400;
+
+async function dragFirstHabit(page: Page, distance: number) {
+  await navigateTo(page, 'ManageHabits');
+  const handle = page.getByTestId('drag-handle').first();
+  await handle.hover();
+  const { x, y } = (await handle.boundingBox()) ?? { x: 0, y: 0 };
+  await page.mouse.down();
+  await page.waitForTimeout(HOLD_MILLISECONDS);
+  await page.mouse.move(x, y + distance, { steps: 12 });
+}
+
+async function deleteHabit(page: Page, name: string) {
+  await page.evaluate(
+    async (habitId) => {
+      await yeartileDev.services.records.execute(async (transaction) => {
+        const habit = await transaction.repositories.habits.find({ id: habitId });
+        if (habit)
+          await transaction.saveEdits('habits', [{ ...habit, deletedAt: transaction.timestamp }]);
+      });
+    },
+    await findHabitId(page, name),
+  );
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'manage-habits-list',
+    seed,
+    async open(page, t) {
+      await navigateTo(page, 'ManageHabits');
+      await page.getByLabel(t('manageHabits.archiveHabit', { name: 'Morning run' })).click();
+    },
+  },
+  { name: 'manage-habits-dragging', seed, open: (page) => dragFirstHabit(page, 150) },
+  {
+    name: 'manage-habits-dropped',
+    seed,
+    async open(page) {
+      await dragFirstHabit(page, 150);
+      await page.mouse.up();
+      await page.waitForFunction(() =>
+        yeartileDev.store.getState().summaries[0]?.habit.name.startsWith('Read'),
+      );
+    },
+  },
+  { name: 'manage-habits-empty', open: (page) => navigateTo(page, 'ManageHabits') },
+  {
+    name: 'recently-deleted-list',
+    seed,
+    async open(page) {
+      await deleteHabit(page, 'Read');
+      await deleteHabit(page, 'Meditate');
+      await navigateTo(page, 'RecentlyDeleted');
+    },
+  },
+  { name: 'recently-deleted-empty', open: (page) => navigateTo(page, 'RecentlyDeleted') },
+  {
+    name: 'pause-one',
+    seed,
+    async open(page, t) {
+      await navigateTo(page, 'Pause', { habitId: await findHabitId(page, 'Meditate') });
+      await page.getByText(t('manageHabits.pause.kinds.untilDate.title')).click();
+    },
+  },
+  {
+    name: 'pause-all',
+    seed,
+    async open(page, t) {
+      await navigateTo(page, 'Pause', {});
+      await page.getByRole('button', { name: t('manageHabits.pause.save', { count: 6 }) }).click();
+      await page.getByText(t('manageHabits.pause.intro')).waitFor({ state: 'detached' });
+      await page.evaluate(() => yeartileDev.store.getState().dismissMessage());
+      await navigateTo(page, 'Pause', {});
+    },
+  },
+  {
+    name: 'pause-date-picker',
+    seed,
+    async open(page, t) {
+      await navigateTo(page, 'Pause', {});
+      await page.getByText(t('manageHabits.pause.kinds.past.title')).click();
+      await page.getByText(t('manageHabits.pause.firstDay')).click();
+    },
+  },
+  { name: 'pause-empty', open: (page) => navigateTo(page, 'Pause', {}) },
+];

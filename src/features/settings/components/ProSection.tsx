@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { useLocalization } from '../../../i18n/LocalizationContext';
+import { ListRow } from '../../../shared/components/ListRow';
+import { ListSection } from '../../../shared/components/Section';
+import { useAppStore, useDerivedState } from '../../../store/AppContext';
+import { selectPlanSummary } from '../../../store/slices/entitlementSlice';
+import { SWATCHES } from '../../../theme/tokens';
+
+export function ProSection(): ReactElement {
+  const { t } = useLocalization();
+  const navigation = useNavigation();
+  const plan = useDerivedState(selectPlanSummary);
+  const isRestoring = useAppStore((state) => state.billingRequest === 'restore');
+  const restorePurchases = useAppStore((state) => state.restorePurchases);
+  return (
+    <ListSection title={t('paywall.title')}>
+      <ListRow
+        icon="star-outline"
+        iconColour={SWATCHES.green}
+        title={t('paywall.plan.manage')}
+        subtitle={`${plan.name} · ${plan.detail}`}
+        onPress={() => navigation.navigate('Plan')}
+      />
+      <ListRow
+        icon="restore"
+        iconColour={SWATCHES.teal}
+        title={t('paywall.restore')}
+        {...(isRestoring && {
+          trailing: <ActivityIndicator size={20} aria-label={t('common.loading')} />,
+        })}
+        onPress={restorePurchases}
+      />
+    </ListSection>
+  );
+}
