@@ -21,7 +21,8 @@ export const backup = {
     spreadsheetHint:
       'A CSV with one row for each habit and day, for Excel, Numbers or Sheets. It leaves out goals and reminders.',
     spreadsheetAction: 'Export spreadsheet',
-    failed: "The file couldn't be exported. Check that your phone has free space, then try again.",
+    failed: "The file couldn't be exported",
+    failedHint: 'Check that your phone has free space, then try again.',
   },
   import: {
     title: 'Import',
@@ -79,13 +80,14 @@ export const backup = {
   safety: {
     title: 'Safety backups',
     restoreTitle: 'Restore',
-    name: 'Safety backup',
+    chooseAnother: 'Choose another backup',
+    headline: 'Go back in time',
     intro:
       'Yeartile keeps the last {{keptCount}} daily backups, and the last {{keptCount}} from before an import. Tap one to see what it holds and restore it.',
     daily: 'Daily',
     import: 'Before an import',
-    footnote:
-      'They stay on this phone and are deleted with the app. To keep a copy elsewhere, use Export.',
+    deviceOnly: 'These stay on this phone',
+    deviceOnlyHint: 'They are deleted with the app. To keep a copy elsewhere, use Export.',
     empty: 'No safety backups yet',
     emptyHint: 'Once you have a habit, one is made every day and before each import.',
     loadFailed: "Safety backups couldn't be listed",

@@ -24,8 +24,8 @@ export const backup: Translated<typeof english> = {
     spreadsheetHint:
       'Un CSV con una fila por hábito y día, para Excel, Numbers u Hojas de cálculo. No incluye metas ni recordatorios.',
     spreadsheetAction: 'Exportar hoja de cálculo',
-    failed:
-      'No se pudo exportar el archivo. Comprueba que el teléfono tenga espacio libre e inténtalo de nuevo.',
+    failed: 'No se pudo exportar el archivo',
+    failedHint: 'Comprueba que el teléfono tenga espacio libre e inténtalo de nuevo.',
   },
   import: {
     title: 'Importar',
@@ -86,13 +86,14 @@ export const backup: Translated<typeof english> = {
   safety: {
     title: 'Copias automáticas',
     restoreTitle: 'Restaurar',
-    name: 'Copia automática',
+    chooseAnother: 'Elegir otra copia',
+    headline: 'Vuelve atrás en el tiempo',
     intro:
       'Yeartile guarda las últimas {{keptCount}} copias diarias y las últimas {{keptCount}} previas a una importación. Toca una para ver qué contiene y restaurarla.',
     daily: 'Diarias',
     import: 'Antes de importar',
-    footnote:
-      'Se quedan en este teléfono y se eliminan con la app. Para guardar una copia en otro lugar, usa Exportar.',
+    deviceOnly: 'Se quedan en este teléfono',
+    deviceOnlyHint: 'Se eliminan con la app. Para guardar una copia en otro lugar, usa Exportar.',
     empty: 'Aún no hay copias automáticas',
     emptyHint: 'Cuando tengas un hábito, se creará una cada día y antes de cada importación.',
     loadFailed: 'No se pudieron mostrar las copias automáticas',

@@ -5,6 +5,12 @@ import type { Adjustment } from './importedFile';
 
 const MAX_QUOTED_LENGTH = 40;
 
+/** The values of every text that states the limits. */
+export const LIMIT_TEXT_VALUES = {
+  megabyteLimit: FILE_LIMITS.byteCount / BYTES_PER_MEGABYTE,
+  recordLimit: FILE_LIMITS.recordCount,
+};
+
 function shortenValue(value: string): string {
   const characters = Array.from(value.slice(0, 2 * MAX_QUOTED_LENGTH + 1));
   if (characters.length <= MAX_QUOTED_LENGTH) return value;
@@ -25,8 +31,7 @@ export function describeImportProblem(localization: Localization, problem: Impor
   const cause = t(`backup.problems.${problem.type}`, {
     field: 'field' in problem ? problem.field : '',
     value: 'value' in problem ? shortenValue(problem.value) : '',
-    megabyteLimit: FILE_LIMITS.byteCount / BYTES_PER_MEGABYTE,
-    recordLimit: FILE_LIMITS.recordCount,
+    ...LIMIT_TEXT_VALUES,
   });
   const location = 'location' in problem ? problem.location : undefined;
   return location === undefined ? cause : `${describeLocation(localization, location)}: ${cause}`;
