@@ -32,3 +32,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
   };
 });
+
+// The library takes Node's Buffer as proof of a full TextDecoder, but Expo's reads only UTF-8.
+// It is loaded without Buffer, as on a phone.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  Object.assign(globalThis, { Buffer: undefined });
+  try {
+    return jest.requireActual('@exodus/bytes/encoding-lite.js');
+  } finally {
+    Object.assign(globalThis, { Buffer: nodeBuffer });
+  }
+});
