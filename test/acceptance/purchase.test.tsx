@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { createStoreBilling } from '../../src/services/billing/storeBilling';
+import { buildHabit } from '../support/builders';
+import { advanceTime, renderApp } from '../support/renderApp';
+
+describe('check 1: a fresh install while the store stalls', () => {
+  const renderStalledApp = () =>
+    renderApp({ ownership: 'none', prepare: ({ billing }) => billing.setBehaviour('stall') });
+
+  it('shows the paywall connecting for 10 seconds', async () => {
+    await renderStalledApp();
+
+    await advanceTime(9_900);
+
+    expect(screen.getByText('Yeartile Pro')).toBeOnTheScreen();
+    expect(screen.getByText('Connecting to the store…')).toBeOnTheScreen();
+  });
+
+  it('then offers Retry', async () => {
+    await renderStalledApp();
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText('Store unavailable, try again')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+});
+
+it('check 2: choosing Monthly confirms the trial and opens an empty Today', async () => {
+  const { user, store } = await renderApp({ ownership: 'none' });
+
+  await user.press(await screen.findByRole('radio', { name: /Monthly/ }));
+  await user.press(screen.getByRole('button', { name: 'Try 7 days, then $2.99 a month' }));
+
+  expect(await screen.findByText('No habits yet')).toBeOnTheScreen();
+  expect(screen.getByText('Your 7-day trial has started.')).toBeOnTheScreen();
+  expect(store.getState().entitlement.status).toBe('trial');
+});
+
+describe('check 11: an install from before Pro was required', () => {
+  /** Launches with no cached entitlement, on the production rules over a mock native module. */
+  function renderUpdatedApp() {
+    const billing = createStoreBilling({
+      nativeStore: {
+        getInstall: async () => ({ buildNumber: '9', isProduction: true, token: null }),
+        getPurchases: async () => [],
+        getProducts: async () => [],
+        purchase: jest.fn(),
+        syncPurchases: jest.fn(),
+        manageSubscription: jest.fn(),
+        addListener: () => ({ remove: jest.fn() }),
+      },
+      platform: Platform.OS as 'ios' | 'android',
+      clock: { getNow: Date.now },
+      network: { isOnline: async () => true },
+      firstProBuildNumber: 10,
+    });
+    return renderApp({ habits: [buildHabit({ name: 'Read' })], dependencies: { billing } });
+  }
+
+  it('opens Today without rendering the paywall', async () => {
+    const { store, services } = await renderUpdatedApp();
+
+    expect(screen.getByText('Read')).toBeOnTheScreen();
+    expect(screen.queryByText('Yeartile Pro')).not.toBeOnTheScreen();
+    expect(store.getState().entitlement.status).toBe('grandfathered');
+    expect(services.entitlement.state.getState().accessEndsAt).toBeNull();
+  });
+
+  it('records a check-in', async () => {
+    const { user } = await renderUpdatedApp();
+
+    await user.press(screen.getByLabelText('Mark Read done'));
+
+    expect(await screen.findByLabelText('Uncheck Read')).toBeOnTheScreen();
+  });
+});
+
+describe('Restore when the store holds no purchase', () => {
+  it('asks the server about grandfathering on Android only', async () => {
+    const { user, services } = await renderApp({ ownership: 'none' });
+    jest.spyOn(services.sync, 'restoreCloudEntitlement').mockImplementation(() =>
+      services.entitlement.applyServerEntitlement({
+        status: 'grandfathered',
+        productId: null,
+        expiresAt: null,
+      }),
+    );
+
+    await user.press(screen.getByRole('button', { name: 'Restore' }));
+
+    const expectedMessage =
+      Platform.OS === 'android' ? 'Your purchase is restored.' : /No active purchase was found/;
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+});
