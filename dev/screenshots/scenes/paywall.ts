@@ -3,21 +3,26 @@ import type { TFunction } from 'i18next';
 
 import { MILLISECONDS_PER_DAY } from '../../../src/domain/calendar';
 import type { StoreBehaviour } from '../../billing/fakeBilling';
-import { navigateTo, waitForApp } from '../../browser/appDriver';
+import { navigateTo } from '../../browser/appDriver';
 import type { Scene } from '../scene';
 
 function setBehaviour(page: Page, behaviour: StoreBehaviour) {
   return page.evaluate((value) => yeartileDev.standIns.billing.setBehaviour(value), behaviour);
 }
 
-function createLaunchScene(name: string, behaviour: StoreBehaviour): Scene {
+function createLoadingScene(name: string, behaviour: StoreBehaviour): Scene {
   return {
     name,
     ownership: 'none',
     async open(page) {
       await setBehaviour(page, behaviour);
-      await page.reload();
-      await waitForApp(page);
+      // Mounts the paywall again, so that it sends a new request.
+      for (const name of ['Terms', 'Paywall']) {
+        await page.evaluate((route) => yeartileDev.navigationRef.resetRoot({ routes: [route] }), {
+          name,
+        });
+        await page.waitForTimeout(100);
+      }
     },
   };
 }
@@ -35,14 +40,14 @@ function createPurchaseScene(name: string, behaviour: StoreBehaviour): Scene {
   };
 }
 
-const openPlan = (page: Page) => navigateTo(page, 'Plan');
+const openPlan = (page: Page): Promise<void> => navigateTo(page, 'Plan');
 
-async function buyLifetime(page: Page, t: TFunction) {
+async function buyLifetime(page: Page, t: TFunction): Promise<void> {
   await openPlan(page);
   await page.getByText(t('paywall.plans.lifetime.buy', { price: '$49.99' })).click();
 }
 
-async function simulateOutage(page: Page) {
+async function simulateOutage(page: Page): Promise<void> {
   await setBehaviour(page, 'fail');
   await page.evaluate((milliseconds) => {
     yeartileDev.standIns.clock.advance(milliseconds);
@@ -52,8 +57,8 @@ async function simulateOutage(page: Page) {
 
 export const scenes: Scene[] = [
   { name: 'paywall-plans', ownership: 'none' },
-  createLaunchScene('paywall-connecting', 'stall'),
-  createLaunchScene('paywall-unavailable', 'fail'),
+  createLoadingScene('paywall-connecting', 'stall'),
+  createLoadingScene('paywall-unavailable', 'fail'),
   createPurchaseScene('paywall-purchasing', 'stall'),
   createPurchaseScene('paywall-cancelled', 'cancel'),
   createPurchaseScene('paywall-refused', 'refuse'),

@@ -11,7 +11,7 @@ export const paywall = {
   storeName: { ios: 'the App Store', android: 'Google Play' },
   connecting: 'Connecting to the store…',
   unavailable: 'Store unavailable, try again',
-  unavailableHint: 'Check that you are online and signed in to {{store}}.',
+  unavailableHint: 'Check your connection to {{store}}.',
   plans: {
     monthly: {
       name: 'Monthly',
@@ -60,12 +60,12 @@ export const paywall = {
   locked: {
     expired: {
       title: 'Your plan has ended',
-      message: 'Every habit, check-in and note is kept. Choose a plan to carry on.',
+      message: 'Your history is kept, and you can export it.',
     },
     unverified: {
-      title: 'We need to check your plan',
+      title: 'Your plan needs a check',
       message:
-        "The store hasn't confirmed it for 7 days. Yeartile opens again as soon as it does. Your history is kept.",
+        "The store hasn't confirmed it for 7 days. Your history is kept, and opens as soon as it does.",
     },
     export: 'Export',
     exportHint: 'Save your history to a file, for free',
@@ -95,7 +95,8 @@ export const paywall = {
     manage: 'Manage subscription',
     manageHint: 'Change or cancel it in {{store}}',
     manageFailed: "The store couldn't be opened. Please try again.",
-    restoreHint: 'Find purchases made with your store account',
+    restoreHint: 'Find your earlier purchases',
+    included: 'Included',
     upgradeTitle: 'Pay once, keep it for good',
     upgradeMessage:
       "Lifetime doesn't cancel your subscription. Cancel it in {{store}} afterwards so that you aren't charged again.",

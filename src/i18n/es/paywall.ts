@@ -17,7 +17,7 @@ export const paywall: Translated<typeof english> = {
   storeName: { ios: 'App Store', android: 'Google Play' },
   connecting: 'Conectando con la tienda…',
   unavailable: 'Tienda no disponible, inténtalo de nuevo',
-  unavailableHint: 'Comprueba tu conexión y tu sesión en {{store}}.',
+  unavailableHint: 'Comprueba tu conexión con {{store}}.',
   plans: {
     monthly: {
       name: 'Mensual',
@@ -66,7 +66,7 @@ export const paywall: Translated<typeof english> = {
   locked: {
     expired: {
       title: 'Tu plan ha terminado',
-      message: 'Tus hábitos, registros y notas siguen aquí. Elige un plan para continuar.',
+      message: 'Tu historial sigue aquí y puedes exportarlo.',
     },
     unverified: {
       title: 'Hay que comprobar tu plan',
@@ -101,7 +101,8 @@ export const paywall: Translated<typeof english> = {
     manage: 'Gestionar suscripción',
     manageHint: 'Cámbiala o cancélala en {{store}}',
     manageFailed: 'No se pudo abrir la tienda. Inténtalo de nuevo.',
-    restoreHint: 'Busca las compras de tu cuenta de la tienda',
+    restoreHint: 'Busca tus compras anteriores',
+    included: 'Incluye',
     upgradeTitle: 'Paga una vez y quédatelo',
     upgradeMessage:
       'El plan de por vida no cancela tu suscripción. Cancélala después en {{store}} para que no se te vuelva a cobrar.',

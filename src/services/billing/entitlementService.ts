@@ -36,6 +36,8 @@ export interface EntitlementState {
   /** When access ends if the store is never reached again, in epoch milliseconds; null for never. */
   accessEndsAt: number | null;
   hasRenewingSubscription: boolean;
+  /** False from launch until the first `refresh` has succeeded, failed or timed out. */
+  hasRefreshedEntitlement: boolean;
 }
 
 export interface Catalog {
@@ -74,6 +76,7 @@ export function createEntitlementService(
   const { billing, database, clock, lifecycle, reportError, platform } = dependencies;
   const storedCache = createStoredEntitlementCache(database);
   let cache = storedCache.state.getState();
+  let hasRefreshedEntitlement = false;
   let lastRequestId = 0;
   let lastAppliedRequestId = 0;
 
@@ -84,6 +87,7 @@ export function createEntitlementService(
       isEntitled: hasAccess(entitlement, clock.getNow()),
       accessEndsAt: getAccessEnd(entitlement),
       hasRenewingSubscription,
+      hasRefreshedEntitlement,
     };
   }
 
@@ -125,6 +129,7 @@ export function createEntitlementService(
 
   async function refresh() {
     await requestEntitlement();
+    hasRefreshedEntitlement = true;
     publishState();
   }
 

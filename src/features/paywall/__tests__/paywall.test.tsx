@@ -156,7 +156,7 @@ describe('losing access', () => {
 
   it('shows the paywall on day 8 of an outage, until Retry reaches the store', async () => {
     const { device, user } = await relaunchDuringOutage(8);
-    expect(screen.getByText('We need to check your plan')).toBeOnTheScreen();
+    expect(screen.getByText('Your plan needs a check')).toBeOnTheScreen();
     const retryButton = await findButton('Retry');
 
     device.billing.setBehaviour('normal');

@@ -7,6 +7,7 @@ import { Text } from '../../../shared/components/Text';
 import { useAppStore } from '../../../store/AppContext';
 import { SPACING } from '../../../theme/tokens';
 import { useCatalog } from '../hooks/useCatalog';
+import { usePurchase } from '../hooks/usePurchase';
 import { useStoreName } from '../hooks/useStoreName';
 import { findOffering } from '../offers';
 import { PurchaseButton } from './PurchaseButton';
@@ -18,6 +19,7 @@ export function LifetimeOffer(): ReactElement | null {
   const store = useStoreName();
   const hasRenewingSubscription = useAppStore((state) => state.hasRenewingSubscription);
   const { catalog, isUnavailable, retry } = useCatalog();
+  const purchase = usePurchase();
   if (!catalog) return <StoreStatus isUnavailable={isUnavailable} onRetry={retry} />;
 
   const offering = findOffering(catalog.offerings, 'lifetime');
@@ -32,7 +34,7 @@ export function LifetimeOffer(): ReactElement | null {
           {t('paywall.plan.upgradeMessage', { store })}
         </Text>
       )}
-      <PurchaseButton offering={offering} />
+      <PurchaseButton purchase={purchase} offering={offering} />
     </Card>
   );
 }

@@ -1,11 +1,11 @@
-import { type ReactElement, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import type { Offering } from '../../../services/billing/billing';
 import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
 import { useAppStore } from '../../../store/AppContext';
+import type { Purchase } from '../hooks/usePurchase';
 
 const NOTICE_KINDS = {
   cancelled: 'info',
@@ -15,27 +15,20 @@ const NOTICE_KINDS = {
 } as const;
 
 interface PurchaseButtonProps {
+  purchase: Purchase;
   offering: Offering;
   hasTrial?: boolean;
 }
 
 /** Buys `offering`, and explains above the button why a purchase did not complete. */
-export function PurchaseButton({ offering, hasTrial }: PurchaseButtonProps): ReactElement {
+export function PurchaseButton({
+  purchase,
+  offering,
+  hasTrial,
+}: PurchaseButtonProps): ReactElement {
   const { t } = useLocalization();
   const billingRequest = useAppStore((state) => state.billingRequest);
-  const hasPendingPurchase = useAppStore((state) => state.pendingProductId !== null);
-  const purchaseProduct = useAppStore((state) => state.purchaseProduct);
-  const [lastOutcome, setLastOutcome] = useState<keyof typeof NOTICE_KINDS | null>(null);
-
-  async function startPurchase() {
-    setLastOutcome(null);
-    const outcome = await purchaseProduct(offering.productId);
-    if (outcome === null || outcome === 'purchased') return;
-    setLastOutcome(outcome);
-    AccessibilityInfo.announceForAccessibility(t(`paywall.outcome.${outcome}`));
-  }
-
-  const shownOutcome = lastOutcome ?? (hasPendingPurchase ? 'pending' : null);
+  const { outcome } = purchase;
   const isPurchasing = billingRequest === 'purchase';
   const price = offering.displayPrice;
   const label = hasTrial
@@ -44,18 +37,18 @@ export function PurchaseButton({ offering, hasTrial }: PurchaseButtonProps): Rea
 
   return (
     <>
-      {shownOutcome !== null && (
+      {outcome !== null && (
         <Notice
-          kind={NOTICE_KINDS[shownOutcome]}
-          icon={shownOutcome === 'pending' ? 'clock-outline' : undefined}
-          title={t(`paywall.outcome.${shownOutcome}`)}
+          kind={NOTICE_KINDS[outcome]}
+          icon={outcome === 'pending' ? 'clock-outline' : undefined}
+          title={t(`paywall.outcome.${outcome}`)}
         />
       )}
       <Button
         label={isPurchasing ? t('paywall.purchasing') : label}
         isBusy={isPurchasing}
         isDisabled={billingRequest === 'restore'}
-        onPress={startPurchase}
+        onPress={() => purchase.start(offering.productId)}
       />
     </>
   );

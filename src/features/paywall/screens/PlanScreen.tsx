@@ -9,11 +9,12 @@ import { Card } from '../../../shared/components/Card';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Notice } from '../../../shared/components/Notice';
 import { Screen, ScreenHeader } from '../../../shared/components/Screen';
-import { ListSection } from '../../../shared/components/Section';
+import { ListSection, Section } from '../../../shared/components/Section';
 import { Text } from '../../../shared/components/Text';
 import { useAppStore, useDerivedState } from '../../../store/AppContext';
 import { selectPlanSummary } from '../../../store/slices/entitlementSlice';
 import { SPACING, SWATCHES } from '../../../theme/tokens';
+import { Benefits } from '../components/Benefits';
 import { LegalLinks } from '../components/LegalLinks';
 import { LifetimeOffer } from '../components/LifetimeOffer';
 import { useStoreName } from '../hooks/useStoreName';
@@ -30,7 +31,7 @@ export function PlanScreen(): ReactElement {
   const isSubscriber = isSubscriptionStatus(status);
 
   return (
-    <Screen header={<ScreenHeader title={t('paywall.plan.title')} />} footer={<LegalLinks />}>
+    <Screen header={<ScreenHeader title={t('paywall.plan.title')} />}>
       <Card style={styles.summary}>
         <AppLogo size={56} />
         <View style={styles.texts}>
@@ -67,6 +68,12 @@ export function PlanScreen(): ReactElement {
         />
       </ListSection>
       {isSubscriber && <LifetimeOffer />}
+      <Section title={t('paywall.plan.included')}>
+        <Card>
+          <Benefits />
+        </Card>
+      </Section>
+      <LegalLinks />
     </Screen>
   );
 }
