@@ -40,10 +40,6 @@ export const settings = {
   getCloudKitApiToken: createReader(CLOUDKIT_API_TOKEN, textSchema),
   getAndroidPackageName: createReader(defineString('ANDROID_PACKAGE_NAME'), textSchema),
   getGoogleWebClientId: createReader(defineString('GOOGLE_WEB_CLIENT_ID'), textSchema),
-  getFirstProBuildNumber: createReader(
-    defineInt('FIRST_PRO_BUILD_NUMBER', { default: 1 }),
-    positiveIntegerSchema,
-  ),
   getProRequiredAt: createReader(
     defineString('PRO_REQUIRED_DATE', { default: '1970-01-01' }),
     z.pipe(

@@ -1,6 +1,7 @@
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import { OAuth2Client } from 'google-auth-library';
 
+import { FIRST_PRO_BUILD_NUMBER } from '../../../src/domain/entitlement';
 import type { Verifiers } from '../serverDependencies';
 import { settings } from '../settings';
 import { createAppStoreVerifier } from './appStoreVerifier';
@@ -21,7 +22,7 @@ export function createVerifiers(): Verifiers {
       rootCertificates: settings.getAppleRootCertificates(),
       bundleId: settings.getAppleBundleId(),
       appAppleId: settings.getAppleAppId(),
-      firstProBuildNumber: settings.getFirstProBuildNumber(),
+      firstProBuildNumber: FIRST_PRO_BUILD_NUMBER,
       enableOnlineChecks: true,
     }),
   );

@@ -20,7 +20,6 @@ it('trusts each configured Apple root and checks its chain for revocation', asyn
     APPLE_ROOT_CERTIFICATES: roots.map((root) => root.toString('base64')).join(','),
     APPLE_BUNDLE_ID: 'com.example.yeartile',
     APPLE_APP_ID: '1234',
-    FIRST_PRO_BUILD_NUMBER: '1',
   });
   ocspResponder.response = { status: 503, body: null };
   const signedAppTransaction = await chain.signPayload({});
