@@ -63,6 +63,23 @@ describe('while the app is open', () => {
     expect(await tablet.getValue(habitId)).toBe(2);
   });
 
+  it('is not idle until an edit made during an upload is uploaded too', async () => {
+    const { phone, habitId, listCloudFields } = await launchSyncedPair();
+    phone.backend.setTransport(async (_name, send) => {
+      await phone.setValue(habitId, 3);
+      return send();
+    });
+    await phone.setValue(habitId, 2);
+    const cloudValuesWhenIdle: unknown[] = [];
+    phone.sync.state.subscribe(({ status }) => {
+      if (status.kind === 'idle') cloudValuesWhenIdle.push(listCloudFields('entries')[0].value);
+    });
+
+    await jest.advanceTimersByTimeAsync(3 * PUSH_DEBOUNCE_MILLISECONDS);
+
+    expect(cloudValuesWhenIdle).toEqual([3]);
+  });
+
   it('receives an upload that is longer than a live page', async () => {
     const { phone, tablet } = await launchSyncedPair();
     const entries = buildEntries(buildHabit(), '2026-01-15', TODAY);

@@ -79,16 +79,19 @@ export function createSyncRunner(dependencies: RunnerDependencies): SyncRunner {
   }
 
   async function push(session: CloudSession) {
-    const totalCount = await records.read(countPendingRecords);
+    const initialCount = await records.read(countPendingRecords);
     await pushChanges({
       session,
       records,
       requireEntitlement: async () =>
         ensureServerEntitlement(session, await session.getServerTime()),
-      onProgress(count) {
-        const completedCount = Math.min(count, totalCount);
-        const progress = { phase: 'upload', completedCount, totalCount } as const;
-        tracker.update({ progress, pendingCount: totalCount - completedCount });
+      onProgress(completedCount) {
+        // Edits can add records during the upload, so only the count that ends the run can say 0.
+        const totalCount = Math.max(initialCount, completedCount);
+        tracker.update({
+          progress: { phase: 'upload', completedCount, totalCount },
+          pendingCount: Math.max(totalCount - completedCount, 1),
+        });
       },
       reportError,
     });
