@@ -57,8 +57,9 @@ const goOffline: Step = (page) =>
 
 const checkIn: Step = async (page) => {
   await page.evaluate(async () => {
-    const { summaries, checkIn } = yeartileDev.store.getState();
+    const { summaries, checkIn, dismissMessage } = yeartileDev.store.getState();
     for (const { habit } of summaries.slice(0, 3)) await checkIn(habit.id);
+    dismissMessage();
   });
   await synchronize(page);
 };

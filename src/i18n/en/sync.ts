@@ -13,7 +13,7 @@ export const sync = {
   never: 'Not yet',
   changesWaiting: 'Changes waiting',
   account: { ios: 'iCloud account', android: 'Google account' },
-  idleMessage: 'Everything on this device is saved in the cloud.',
+  idleMessage: 'All your habits are saved in the cloud.',
   offlineMessage: "Keep checking in. Your changes will upload when you're back online.",
   progress: {
     starting: 'You can keep using the app.',

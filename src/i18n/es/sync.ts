@@ -12,11 +12,11 @@ export const sync: Translated<typeof english> = {
   },
   pendingCount_one: '{{amount}} cambio pendiente',
   pendingCount_other: '{{amount}} cambios pendientes',
-  lastSync: 'Última vez',
+  lastSync: 'Última sincronización',
   never: 'Aún no',
   changesWaiting: 'Cambios pendientes',
   account: { ios: 'cuenta de iCloud', android: 'cuenta de Google' },
-  idleMessage: 'Todo lo de este dispositivo está guardado en la nube.',
+  idleMessage: 'Todos tus hábitos están guardados en la nube.',
   offlineMessage: 'Sigue registrando. Tus cambios se subirán cuando vuelvas a tener conexión.',
   progress: {
     starting: 'Puedes seguir usando la app.',

@@ -1,4 +1,4 @@
-import { mapValues, range } from 'es-toolkit';
+import { intersection, mapValues, range } from 'es-toolkit';
 
 import { MILLISECONDS_PER_DAY, toDayIndex } from '../../../src/domain/calendar';
 import { deriveId, resolveHabitId } from '../../../src/domain/derivedIds';
@@ -87,10 +87,37 @@ export async function runSimulation(actions: Action[]) {
     );
   }
 
+  const listTombstoneIds = () =>
+    listCloudFields('habits').flatMap(({ id, isPurged }) => (isPurged ? [String(id)] : []));
+
+  /** Returns the device's live habits that have unsent changes and that the cloud has purged. */
+  async function listSurvivingHabits(index: number) {
+    const { summariesById } = getDevice(index).habits.state.getState();
+    const liveIds = listTombstoneIds().filter((id) => summariesById.has(id));
+    if (liveIds.length === 0) return [];
+    const records = await getDevice(index).readRecords();
+    const changedIds = [...indexRecords(await readPendingRecords(index)).values()].map(getHabitId);
+    return intersection(liveIds, changedIds).map((id) =>
+      filterRecords(records, (habitId) => habitId === id),
+    );
+  }
+
+  /** Once the device knows of the purge, the habit must go on, whole, under its derived id. */
+  async function expectUnderDerivedId(index: number, { habits, entries, notes }: RecordSet) {
+    const purgedIds = await getDevice(index).records.read(({ deletions }) =>
+      deletions.listCloudPurgedIds(),
+    );
+    const habitId = resolveHabitId(habits[0].id, purgedIds);
+    versionLog.add(index, {
+      habits: [{ ...habits[0], id: habitId }],
+      entries: entries.map((entry) => ({ ...entry, habitId })),
+      notes: notes.map((note) => ({ ...note, habitId })),
+      reminders: [],
+    });
+  }
+
   async function synchronize(index: number, fault: Fault | null) {
-    const before = await getDevice(index).readRecords();
-    const pendingRecords = indexRecords(await readPendingRecords(index));
-    const changedHabitIds = [...pendingRecords.values()].map(getHabitId);
+    const survivingHabits = await listSurvivingHabits(index);
     if (fault === null) {
       await getDevice(index).sync.synchronize();
     } else {
@@ -99,22 +126,7 @@ export async function runSimulation(actions: Action[]) {
         syncMeanwhile: () => synchronize((index + 1) % DEVICE_COUNT, null),
       });
     }
-
-    // A live habit with unsent changes must outlive the cloud's purge, whole and under a new id.
-    const purgedIds = await getDevice(index).records.read(({ deletions }) =>
-      deletions.listCloudPurgedIds(),
-    );
-    for (const { id, deletedAt } of before.habits) {
-      if (deletedAt !== null || !purgedIds.has(id) || !changedHabitIds.includes(id)) continue;
-      const habitId = resolveHabitId(id, purgedIds);
-      const { habits, entries, notes } = filterRecords(before, (otherId) => otherId === id);
-      versionLog.add(index, {
-        habits: habits.map((habit) => ({ ...habit, id: habitId })),
-        entries: entries.map((entry) => ({ ...entry, habitId })),
-        notes: notes.map((note) => ({ ...note, habitId })),
-        reminders: [],
-      });
-    }
+    for (const records of survivingHabits) await expectUnderDerivedId(index, records);
   }
 
   async function performAction(action: Action) {
@@ -177,8 +189,7 @@ export async function runSimulation(actions: Action[]) {
   const deviceRecords = await Promise.all(services.map((device) => device.readRecords()));
   devices.forEach((device) => device.close());
 
-  const tombstones = listCloudFields('habits').filter((fields) => fields.isPurged);
-  const purgedIds = new Set(tombstones.map((fields) => String(fields.id)));
+  const purgedIds = new Set(listTombstoneIds());
   const cloudDocuments = mapValues(createEmptyRecordSet(), (_, name) => listCloudFields(name));
   const cloudRecords = filterRecords(cloudDocuments as RecordSet, (id) => !purgedIds.has(id));
   return {

@@ -10,6 +10,7 @@ import type { Fault } from './actions';
 /** Slightly more than a run with changes takes, so that a fault can hit any of its steps. */
 const REQUEST_COUNT_PER_RUN = 10;
 const STEP_COUNT_PER_RUN = 120;
+const TRANSACTION_STATEMENTS = ['BEGIN IMMEDIATE', 'COMMIT'];
 
 type Interference = Record<'editMeanwhile' | 'syncMeanwhile', () => Promise<unknown>>;
 
@@ -20,7 +21,7 @@ function observeStatements(sqlite: SqlJsDatabase, onStatement: () => void) {
     exec(sql: string) {
       // After a kill, SQLite rolls the open transaction back when the file is next opened.
       if (sql !== 'ROLLBACK') onStatement();
-      return sqlite.exec(sql);
+      return TRANSACTION_STATEMENTS.includes(sql) ? getStatement(sql).run() : sqlite.exec(sql);
     },
     run(sql: string, parameters: BindParams) {
       onStatement();

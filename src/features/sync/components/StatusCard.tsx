@@ -7,7 +7,6 @@ import { useLocalization } from '../../../i18n/LocalizationContext';
 import type { SyncProgress, SyncStatus } from '../../../services/sync/syncState';
 import { Card } from '../../../shared/components/Card';
 import { IconTile } from '../../../shared/components/IconTile';
-import { Metrics } from '../../../shared/components/Metrics';
 import { Text } from '../../../shared/components/Text';
 import { useAppStore } from '../../../store/AppContext';
 import { createThemedStyles } from '../../../theme/ThemeProvider';
@@ -46,6 +45,18 @@ function describeStatus(status: SyncStatus, account: string, localization: Local
   }
 }
 
+function DetailRow({ label, value }: { label: string; value: string }) {
+  const styles = useStyles();
+  return (
+    <View accessible aria-label={`${label}: ${value}`} style={styles.detailRow}>
+      <Text tone="secondaryText">{label}</Text>
+      <Text variant="row" isTabular>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
 /** `children` holds what the user can do about the status. */
 export function StatusCard({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
@@ -58,9 +69,6 @@ export function StatusCard({ children }: { children: ReactNode }): ReactElement 
   // A download has no total, since counting the documents would cost reads.
   const share =
     progress?.phase === 'upload' ? progress.completedCount / progress.totalCount : undefined;
-
-  const lastSyncMetric = { label: t('sync.lastSync'), value: lastSync ?? t('sync.never') };
-  const pendingMetric = { label: t('sync.changesWaiting'), value: formatNumber(pendingCount) };
   const isOff = status.kind === 'off';
 
   return (
@@ -87,8 +95,11 @@ export function StatusCard({ children }: { children: ReactNode }): ReactElement 
       )}
       {children}
       {(!isOff || lastSync !== null) && (
-        <View style={styles.metrics}>
-          <Metrics items={isOff ? [lastSyncMetric] : [lastSyncMetric, pendingMetric]} />
+        <View style={styles.details}>
+          <DetailRow label={t('sync.lastSync')} value={lastSync ?? t('sync.never')} />
+          {!isOff && (
+            <DetailRow label={t('sync.changesWaiting')} value={formatNumber(pendingCount)} />
+          )}
         </View>
       )}
     </Card>
@@ -100,5 +111,16 @@ const useStyles = createThemedStyles((colours) => ({
   summary: { alignItems: 'center', gap: SPACING.xs, paddingTop: SPACING.sm },
   title: { marginTop: SPACING.sm },
   progressBar: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colours.subtleFill },
-  metrics: { paddingTop: SPACING.lg, borderTopWidth: 1, borderTopColor: colours.border },
+  details: {
+    gap: SPACING.md,
+    paddingTop: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colours.border,
+  },
+  detailRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
 }));
