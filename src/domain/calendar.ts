@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 /** A local calendar date as `YYYY-MM-DD`: the form that records, files and routes hold. */
 export type LocalDate = string;
 
@@ -35,13 +37,14 @@ export function toUtcMilliseconds(day: DayIndex): number {
   return EPOCH_MILLISECONDS + day * MILLISECONDS_PER_DAY;
 }
 
-export function toDayIndex(date: LocalDate): DayIndex {
-  return (Date.parse(date) - EPOCH_MILLISECONDS) / MILLISECONDS_PER_DAY;
-}
+// An import or an export converts the same few thousand dates once for every habit.
+export const toDayIndex: (date: LocalDate) => DayIndex = memoize(
+  (date: LocalDate) => (Date.parse(date) - EPOCH_MILLISECONDS) / MILLISECONDS_PER_DAY,
+);
 
-export function toLocalDate(day: DayIndex): LocalDate {
-  return new Date(toUtcMilliseconds(day)).toISOString().slice(0, 10);
-}
+export const toLocalDate: (day: DayIndex) => LocalDate = memoize((day: DayIndex) =>
+  new Date(toUtcMilliseconds(day)).toISOString().slice(0, 10),
+);
 
 export function fromDateParts({ year, month, dayOfMonth }: DateParts): DayIndex {
   return (Date.UTC(year, month - 1, dayOfMonth) - EPOCH_MILLISECONDS) / MILLISECONDS_PER_DAY;

@@ -193,10 +193,8 @@ export function toTimestamp(instant: number): string {
 }
 
 /** Returns the `updatedAt` of a local edit. It exceeds the replaced one even if `now` is wrong. */
-export function getNextUpdatedAt(now: number, previousUpdatedAt: string | undefined): string {
-  return toTimestamp(
-    previousUpdatedAt === undefined ? now : Math.max(now, Date.parse(previousUpdatedAt) + 1),
-  );
+export function getNextUpdatedAt(now: string, previousUpdatedAt = ''): string {
+  return previousUpdatedAt < now ? now : toTimestamp(Date.parse(previousUpdatedAt) + 1);
 }
 
 /** Orders habits as lists show them. The id breaks ties, so that every device agrees. */

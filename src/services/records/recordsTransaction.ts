@@ -85,7 +85,7 @@ export function createRecordsTransaction(context: TransactionContext): {
     const storedRecords = await getRecordRepository(repositories, collection).findMany(records);
     const stampedRecords = records.map((record, index) => ({
       ...record,
-      updatedAt: getNextUpdatedAt(now, storedRecords[index]?.record.updatedAt),
+      updatedAt: getNextUpdatedAt(timestamp, storedRecords[index]?.record.updatedAt),
     }));
     return save(collection, stampedRecords, true);
   };
