@@ -19,7 +19,7 @@ async function openDaySheet(page: Page, name: string, day: number, focusValue = 
   await navigateTo(page, 'DaySheet', { habitId: await findHabitId(page, name), day, focusValue });
 }
 
-function openOverview(page: Page) {
+function openOverview(page: Page): Promise<void> {
   return navigateTo(page, 'Tabs', { screen: 'Overview' });
 }
 

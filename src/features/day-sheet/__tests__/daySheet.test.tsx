@@ -1,0 +1,202 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildEntries,
+  buildEntry,
+  buildHabit,
+  buildNote,
+  TODAY,
+} from '../../../../test/support/builders';
+import { advanceTime } from '../../../../test/support/renderApp';
+import { toDayIndex } from '../../../domain/calendar';
+import { saveNote } from '../../../services/records/dayCommands';
+import { openDaySheet, read, YESTERDAY } from './daySheetFixture';
+
+const getValueField = () => screen.getByLabelText('Value');
+const getNoteField = () => screen.getByLabelText('Note');
+
+describe('the value', () => {
+  test('a stepper adds five minutes to a typed value', async () => {
+    const { pressButton, readEntry } = await openDaySheet();
+    fireEvent.changeText(getValueField(), '12');
+
+    await pressButton('Increase');
+
+    expect(getValueField()).toHaveDisplayValue('17');
+    expect(await readEntry()).toMatchObject({ value: 17 });
+  });
+
+  test.each(['100000', '-1', '1.5', '1e3', 'ten'])('%s is refused with an error', async (text) => {
+    const { pressButton, readEntry } = await openDaySheet();
+    fireEvent.changeText(getValueField(), text);
+
+    await pressButton('Done');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a whole number from 0 to 99,999.');
+    expect(await readEntry()).toBeUndefined();
+  });
+
+  test('Mark done records the target that was in force on that day', async () => {
+    const pastGoal = { ...read, target: 20, endDate: YESTERDAY };
+    const { pressButton } = await openDaySheet({ habits: [{ ...read, goalHistory: [pastGoal] }] });
+
+    await pressButton('Mark done');
+
+    expect(getValueField()).toHaveDisplayValue('20');
+    expect(screen.getByText('of 20 minutes')).toBeOnTheScreen();
+  });
+
+  test('Clear resets the value and keeps the note', async () => {
+    const { pressButton } = await openDaySheet({
+      entries: [buildEntry(read, YESTERDAY)],
+      notes: [buildNote(read, YESTERDAY, 'Chapter two')],
+    });
+
+    await pressButton('Clear');
+
+    expect(getValueField()).toHaveDisplayValue('0');
+    expect(getNoteField()).toHaveDisplayValue('Chapter two');
+  });
+
+  test('skipping a missed day restores the streak', async () => {
+    const entries = buildEntries(read, '2027-01-10', '2027-01-12');
+    const { pressButton } = await openDaySheet({ entries });
+
+    await pressButton('Skip day');
+    await pressButton('Done');
+
+    expect(screen.getByRole('button', { name: /^Read, .*Streak: 3 days/ })).toBeOnTheScreen();
+  });
+
+  test('a once-a-day habit is checked with one tap', async () => {
+    const habit = buildHabit({ startDate: '2027-01-10' });
+    const { user, readEntry } = await openDaySheet({ habits: [habit] });
+
+    await user.press(screen.getByRole('checkbox', { name: 'Mark done' }));
+
+    expect(await readEntry()).toMatchObject({ value: 1 });
+  });
+
+  test('a quit habit counts slips', async () => {
+    const habit = buildHabit({ name: 'No smoking', mode: 'quit', startDate: '2027-01-10' });
+    const { pressButton } = await openDaySheet({ habits: [habit] });
+
+    await pressButton('Increase');
+
+    expect(screen.getByText('No smoking · Slipped')).toBeOnTheScreen();
+  });
+
+  test('a long press on the check-in button focuses the number keypad', async () => {
+    const { user, pressButton } = await openDaySheet();
+    await pressButton('Done');
+
+    await user.longPress(screen.getByRole('button', { name: 'Add 5 minutes to Read' }));
+
+    expect(getValueField().props).toMatchObject({ autoFocus: true, inputMode: 'numeric' });
+  });
+
+  test('a future day has nothing to edit', async () => {
+    const { pressButton } = await openDaySheet({ date: TODAY });
+
+    await pressButton('Next day');
+
+    expect(screen.getByText("This day hasn't come yet")).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^(Value|Note|Increase)$/)).not.toBeOnTheScreen();
+  });
+});
+
+describe('typed text', () => {
+  type App = Awaited<ReturnType<typeof openDaySheet>>;
+
+  test.each<[string, (app: App) => Promise<unknown>]>([
+    ['pressing Done', (app) => app.pressButton('Done')],
+    ['swiping the sheet away', (app) => app.swipeSheetAway()],
+    ['the system back action', (app) => act(async () => app.navigationRef.goBack())],
+    ['moving to another day', (app) => app.pressButton('Previous day')],
+    [
+      'backgrounding the app',
+      (app) => act(async () => app.device.lifecycle.setStatus('background')),
+    ],
+  ])('survives %s', async (_name, leaveSheet) => {
+    const app = await openDaySheet();
+    fireEvent.changeText(getValueField(), '45');
+    fireEvent.changeText(getNoteField(), 'On the train');
+
+    await leaveSheet(app);
+    await advanceTime();
+
+    expect(await app.readEntry()).toMatchObject({ value: 45 });
+    expect(await app.readNotes()).toEqual({ [YESTERDAY]: 'On the train' });
+  });
+
+  test('keeps its trailing space when backgrounding saves it', async () => {
+    const { device } = await openDaySheet();
+    fireEvent.changeText(getNoteField(), 'On the ');
+
+    await act(async () => device.lifecycle.setStatus('background'));
+    await advanceTime();
+
+    expect(getNoteField().props.value).toBe('On the ');
+  });
+
+  test('stays in the open sheet, with an error, when saving fails', async () => {
+    const { pressButton, setReadOnly } = await openDaySheet();
+    fireEvent.changeText(getNoteField(), 'On the train');
+    setReadOnly(true);
+
+    await pressButton('Done');
+
+    expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
+    expect(getNoteField()).toHaveDisplayValue('On the train');
+  });
+
+  test('can be saved later when saving fails as the sheet closes', async () => {
+    const app = await openDaySheet();
+    fireEvent.changeText(getNoteField(), 'On the train');
+    app.setReadOnly(true);
+    await app.swipeSheetAway();
+    expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
+    app.setReadOnly(false);
+
+    await app.showSheet();
+    await app.pressButton('Done');
+
+    expect(await app.readNotes()).toEqual({ [YESTERDAY]: 'On the train' });
+  });
+});
+
+describe('the note', () => {
+  test('when untouched, follows a note that synced meanwhile and does not overwrite it', async () => {
+    const app = await openDaySheet({ notes: [buildNote(read, YESTERDAY, 'Old')] });
+
+    await act(() =>
+      app.services.records.execute(saveNote(read.id, toDayIndex(YESTERDAY), 'Synced')),
+    );
+    await advanceTime();
+    expect(getNoteField()).toHaveDisplayValue('Synced');
+    await app.pressButton('Done');
+
+    expect(await app.readNotes()).toEqual({ [YESTERDAY]: 'Synced' });
+  });
+
+  test('holds 1,000 code points', async () => {
+    const { pressButton, readNotes } = await openDaySheet();
+    fireEvent.changeText(getNoteField(), '📚'.repeat(1000));
+    expect(screen.getByText('1,000/1,000')).toBeOnTheScreen();
+
+    await pressButton('Done');
+
+    expect(await readNotes()).toEqual({ [YESTERDAY]: '📚'.repeat(1000) });
+  });
+
+  test('when too long, is reported on closing and kept whole for shortening', async () => {
+    const { swipeSheetAway, showSheet } = await openDaySheet();
+    fireEvent.changeText(getNoteField(), 'a'.repeat(1001));
+
+    await swipeSheetAway();
+    expect(screen.getByText(/^Not saved\. A note can have up to 1,000/)).toBeOnTheScreen();
+    await showSheet();
+
+    expect(getNoteField()).toHaveDisplayValue('a'.repeat(1001));
+  });
+});
