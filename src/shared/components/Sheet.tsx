@@ -28,8 +28,14 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+interface SheetProps {
+  /** Called once the sheet has slid in, which is when a field can take the focus. */
+  onOpen?(): void;
+  children: ReactNode;
+}
+
 /** The content of a `sheet` route. It is as tall as `children`, and closing it goes back. */
-export function Sheet({ children }: { children: ReactNode }): ReactElement {
+export function Sheet({ onOpen, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -42,6 +48,7 @@ export function Sheet({ children }: { children: ReactNode }): ReactElement {
   return (
     <BottomSheet
       enablePanDownToClose
+      onChange={(index) => index >= 0 && onOpen?.()}
       onClose={goBack}
       topInset={insets.top + SPACING.sm}
       keyboardBlurBehavior="restore"
