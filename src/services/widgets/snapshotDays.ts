@@ -23,12 +23,10 @@ interface SnapshotDaysOptions {
   isRescueAccepted: boolean;
 }
 
-function getDayStatus(timeline: Timeline, day: DayIndex): DayStatusCode {
-  const flags = getDayFlags(timeline, day);
+function getDayStatus(flags: number, dueStatus: DayStatusCode): DayStatusCode {
+  if (isDueDay(flags)) return dueStatus;
   if (flags & DayFlag.Skipped) return DayStatus.Skipped;
-  if (!isDueDay(flags)) return flags & DayFlag.Paused ? DayStatus.Paused : DayStatus.Rest;
-  if (day < timeline.startDay) return DayStatus.Rest;
-  return isPerWeek(timeline.habit) ? DayStatus.Flexible : DayStatus.Due;
+  return flags & DayFlag.Paused ? DayStatus.Paused : DayStatus.Rest;
 }
 
 /** Returns the squares of `range`. An open week of a per-week build habit has no missed one yet. */
@@ -59,15 +57,18 @@ export function buildSnapshotDays(
 ): SnapshotDays {
   const { range, today } = options;
   const timeline = evaluateHabit(habit, history, range.lastDay + 1, range.firstDay);
+  const dueStatus = isPerWeek(habit) ? DayStatus.Flexible : DayStatus.Due;
   const values: number[] = [];
   const targets: number[] = [];
   const statuses: DayStatusCode[] = [];
   for (const span of timeline.goalSpans) {
     const lastDay = Math.min(span.lastDay, range.lastDay);
     for (let day = Math.max(span.firstDay, range.firstDay); day <= lastDay; day++) {
-      values.push(timeline.values[day - timeline.firstDay] ?? 0);
+      const index = day - timeline.firstDay;
+      const flags = timeline.dayFlags[index] ?? 0;
+      values.push(timeline.values[index] ?? 0);
       targets.push(span.goal.target);
-      statuses.push(getDayStatus(timeline, day));
+      statuses.push(getDayStatus(flags, day < timeline.startDay ? DayStatus.Rest : dueStatus));
     }
   }
 
