@@ -55,6 +55,7 @@ export function HabitChoiceList(props: HabitChoiceListProps): ReactElement {
         {habits.map((habit) => (
           <ChoiceRow
             key={habit.id}
+            role={isSingleChoice ? 'radio' : 'checkbox'}
             icon={getSnapshotIcon(habit)}
             iconColour={habit.colours[scheme].base}
             title={habit.name}

@@ -25,7 +25,7 @@ export async function createWidgetDevice(options: WidgetDeviceOptions = {}) {
   const core = await createCoreServices(options);
   const { clock, lifecycle, records } = core;
   const reportError = jest.fn();
-  const pullLatest = jest.fn(async (_timeoutMilliseconds: number) => {});
+  const pullLatest = jest.fn(async () => {});
   const billing = createFakeBilling({ clock });
   billing.setOwnership(ownership);
   const entitlement = createEntitlementService({

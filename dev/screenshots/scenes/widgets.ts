@@ -1,3 +1,6 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
 import { findHabitId } from '../../browser/appDriver';
 import { openWidgetGallery } from '../../widgets/galleryDriver';
 import type { Scene } from '../scene';
@@ -5,44 +8,38 @@ import type { Scene } from '../scene';
 const DELETED_HABIT_ID = '00000000-0000-4000-8000-000000000000';
 const seed = 'realisticYear';
 
+async function openQuitHabit(page: Page): Promise<void> {
+  await openWidgetGallery(page, await findHabitId(page, 'No smoking'));
+}
+
+async function recordSlip(page: Page, t: TFunction): Promise<void> {
+  await openQuitHabit(page);
+  await page.getByTestId('widget-habit').getByText(t('habit.checkIn.slipped')).click();
+}
+
+async function enableAppLock(page: Page): Promise<void> {
+  await openWidgetGallery(page);
+  await page.evaluate(async () => {
+    const { settings, widgets } = yeartileDev.services;
+    await settings.update((stored) => ({ ...stored, isAppLockEnabled: true }));
+    await widgets.refresh();
+  });
+}
+
+async function chooseHabits(page: Page): Promise<void> {
+  await openWidgetGallery(page);
+  await page.getByText('Edit medium widget').click();
+  await page.getByRole('checkbox', { name: /^Read/ }).click();
+  await page.getByRole('checkbox', { name: /^Meditate/ }).click();
+}
+
 export const scenes: Scene[] = [
   { name: 'widgets-gallery', seed, open: (page) => openWidgetGallery(page) },
   { name: 'widgets-no-habits', open: (page) => openWidgetGallery(page) },
   { name: 'widgets-locked', seed, ownership: 'none', open: (page) => openWidgetGallery(page) },
   { name: 'widgets-deleted', seed, open: (page) => openWidgetGallery(page, DELETED_HABIT_ID) },
-  {
-    name: 'widgets-quit',
-    seed,
-    open: async (page) => openWidgetGallery(page, await findHabitId(page, 'No smoking')),
-  },
-  {
-    name: 'widgets-slipped',
-    seed,
-    async open(page, t) {
-      await openWidgetGallery(page, await findHabitId(page, 'No smoking'));
-      await page.getByTestId('widget-habit').getByText(t('habit.checkIn.slipped')).click();
-    },
-  },
-  {
-    name: 'widgets-app-lock',
-    seed,
-    async open(page) {
-      await openWidgetGallery(page);
-      await page.evaluate(async () => {
-        const { settings, widgets } = yeartileDev.services;
-        await settings.update((stored) => ({ ...stored, isAppLockEnabled: true }));
-        await widgets.refresh();
-      });
-    },
-  },
-  {
-    name: 'widgets-configuration',
-    seed,
-    async open(page) {
-      await openWidgetGallery(page);
-      await page.getByText('Edit medium widget').click();
-      await page.getByRole('radio', { name: /^Read/ }).click();
-      await page.getByRole('radio', { name: /^Meditate/ }).click();
-    },
-  },
+  { name: 'widgets-quit', seed, open: openQuitHabit },
+  { name: 'widgets-slipped', seed, open: recordSlip },
+  { name: 'widgets-app-lock', seed, open: enableAppLock },
+  { name: 'widgets-configuration', seed, open: chooseHabits },
 ];

@@ -5,6 +5,8 @@ export const widgets = {
   habitUnavailable: 'This habit is no longer here',
   restDay: 'Rest day',
   hiddenName: 'Habit {{position}}',
+  /** Short, since its button shares the small widget's header with the habit's name. */
+  undo: 'Undo',
   undoCheckIn: 'Undo the last slip for {{name}}',
   shareLabel: 'Habits done today: {{metCount}} of {{dueCount}}',
   gridLabel: 'Full squares in the last 5 weeks: {{value}}',

@@ -8,7 +8,8 @@ export const widgets: Translated<typeof english> = {
   habitUnavailable: 'Este hábito ya no está aquí',
   restDay: 'Día de descanso',
   hiddenName: 'Hábito {{position}}',
-  undoCheckIn: 'Deshacer el último desliz en {{name}}',
+  undo: 'Anular',
+  undoCheckIn: 'Anular el último desliz en {{name}}',
   shareLabel: 'Hábitos cumplidos hoy: {{metCount}} de {{dueCount}}',
   gridLabel: 'Casillas completas en las últimas 5 semanas: {{value}}',
   configuration: {

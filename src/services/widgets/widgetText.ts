@@ -18,7 +18,7 @@ export function buildWidgetText({ t }: Localization): WidgetText {
     onTrackWith: t('habit.progress.onTrackWith', { value, limit: '{target}' }),
     slippedToday: t('habit.progress.slippedToday'),
     slipped: t('habit.checkIn.slipped'),
-    undo: t('common.undo'),
+    undo: t('widgets.undo'),
     uncheckLabel: t('habit.checkIn.uncheck', { name }),
     undoLabel: t('widgets.undoCheckIn', { name }),
     shareLabel: t('widgets.shareLabel', { metCount: '{metCount}', dueCount: '{dueCount}' }),
