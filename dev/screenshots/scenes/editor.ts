@@ -79,6 +79,10 @@ export const scenes: Scene[] = [
   createNewHabitScene('time-picker', WATER, (page, t) =>
     pressButton(page, t('editor.reminders.add')),
   ),
+  createNewHabitScene('time-keyboard', WATER, async (page, t) => {
+    await pressButton(page, t('editor.reminders.add'));
+    await pressButton(page, t('editor.reminders.useKeyboard'));
+  }),
   createNewHabitScene('errors', { ...WATER, name: '', target: 1000 }, (page, t) =>
     pressButton(page, t('common.save')),
   ),

@@ -1,3 +1,4 @@
+import { alignSchedule, pickGoal } from '../../domain/goals';
 import { applyHabitEdit, isSameGoal } from '../../domain/habitEdits';
 import type { HabitDraft } from '../../domain/records';
 import { type HabitSummary, summarizeHabit } from '../../domain/summary';
@@ -9,7 +10,8 @@ import type { EditorValues } from './editorForm';
 /** Returns whether some past day would be judged by another goal than that of `draft`. */
 export function canApplyToPastDays(summary: HabitSummary, draft: HabitDraft): boolean {
   const { habit, history, timeline } = summary;
-  const hasOtherGoal = !isSameGoal(habit, draft) || habit.goalHistory.length > 0;
+  const pastGoal = alignSchedule(pickGoal(habit), draft);
+  const hasOtherGoal = !isSameGoal(pastGoal, draft) || habit.goalHistory.length > 0;
   return hasOtherGoal && getEffectiveStartDay(habit, history) < timeline.today;
 }
 

@@ -24,14 +24,14 @@ export const editor = {
     minutesADay_one: 'minute a day',
     minutesADay_other: 'minutes a day',
     noSlipHint: 'A day without a slip fills its square by itself.',
-    limitHint: '{{goal}}. A day below the limit fills its square by itself.',
+    limitHint: 'A day below the limit fills its square by itself.',
   },
   schedule: {
     title: 'Schedule',
     daily: 'Daily',
     weekdays: 'Weekdays',
     perWeek: 'Per week',
-    perWeekHint: '{{schedule}}, on any days from Monday to Sunday.',
+    perWeekHint: 'On any days from Monday to Sunday.',
   },
   pastDays: {
     title: 'Apply to past days too',
@@ -41,6 +41,8 @@ export const editor = {
   reminders: {
     title: 'Reminders',
     add: 'Add time',
+    useClock: 'Use the clock',
+    useKeyboard: 'Type the time',
     pickerTitle: 'Remind me at',
     change: 'Change the reminder at {{time}}',
     remove: 'Remove the reminder at {{time}}',

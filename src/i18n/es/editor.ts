@@ -27,14 +27,14 @@ export const editor: Translated<typeof english> = {
     minutesADay_one: 'minuto al día',
     minutesADay_other: 'minutos al día',
     noSlipHint: 'Un día sin deslices rellena su casilla solo.',
-    limitHint: '{{goal}}. Un día por debajo del límite rellena su casilla solo.',
+    limitHint: 'Un día por debajo del límite rellena su casilla solo.',
   },
   schedule: {
     title: 'Frecuencia',
     daily: 'A diario',
     weekdays: 'Días fijos',
     perWeek: 'Por semana',
-    perWeekHint: '{{schedule}}, cualquier día de lunes a domingo.',
+    perWeekHint: 'Cualquier día de lunes a domingo.',
   },
   pastDays: {
     title: 'Aplicar también a días pasados',
@@ -44,6 +44,8 @@ export const editor: Translated<typeof english> = {
   reminders: {
     title: 'Recordatorios',
     add: 'Añadir hora',
+    useClock: 'Usar el reloj',
+    useKeyboard: 'Escribir la hora',
     pickerTitle: 'Hora del recordatorio',
     change: 'Cambiar el recordatorio: {{time}}',
     remove: 'Quitar el recordatorio: {{time}}',

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -51,6 +51,8 @@ const useStyles = createThemedStyles((colours) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colours.border,
     backgroundColor: colours.background,
   },
 }));

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { getTapIncrement } from '../../../domain/goals';
 import { type HabitDraft, LIMITS, MAX_TARGETS } from '../../../domain/records';
 import { describeGoal } from '../../../i18n/habitText';
-import type { Localization } from '../../../i18n/localization';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { Section } from '../../../shared/components/Section';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
@@ -14,13 +13,7 @@ import { SPACING } from '../../../theme/tokens';
 import { getGoalTypeFields, normalizeDraft } from '../editorForm';
 import type { DraftFields } from '../hooks/useEditorForm';
 import { NumberStepper } from './NumberStepper';
-
-function describeQuitGoal(localization: Localization, draft: HabitDraft): string {
-  const { t } = localization;
-  if (draft.goalType === 'once') return t('editor.goal.noSlipHint');
-  const goal = describeGoal(localization, normalizeDraft(draft), draft);
-  return t('editor.goal.limitHint', { goal });
-}
+import { RuleSummary } from './RuleSummary';
 
 function TargetFields({ draft, errors, onChange }: DraftFields) {
   const { t } = useLocalization();
@@ -70,11 +63,12 @@ export function GoalFields({ initialDraft, ...fields }: GoalFieldsProps): ReactE
   const localization = useLocalization();
   const { t } = localization;
   const isQuit = draft.mode === 'quit';
-  const hasHint = isQuit && errors.target === undefined && !Number.isNaN(draft.target);
+  const isOnce = draft.goalType === 'once';
+  const hasLimit = isQuit && !isOnce && errors.target === undefined && !Number.isNaN(draft.target);
   return (
     <Section
       title={t('editor.goal.title')}
-      footnote={hasHint ? describeQuitGoal(localization, draft) : undefined}
+      footnote={isQuit && isOnce ? t('editor.goal.noSlipHint') : undefined}
     >
       <SegmentedControl
         label={t('editor.goal.title')}
@@ -88,7 +82,13 @@ export function GoalFields({ initialDraft, ...fields }: GoalFieldsProps): ReactE
           if (goalType !== draft.goalType) onChange(getGoalTypeFields(goalType, initialDraft));
         }}
       />
-      {draft.goalType !== 'once' && <TargetFields {...fields} />}
+      {!isOnce && <TargetFields {...fields} />}
+      {hasLimit && (
+        <RuleSummary
+          rule={describeGoal(localization, normalizeDraft(draft), draft)}
+          hint={t('editor.goal.limitHint')}
+        />
+      )}
     </Section>
   );
 }

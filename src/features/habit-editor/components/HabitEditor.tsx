@@ -61,10 +61,14 @@ export function HabitEditor({ initialValues, summary, isDeleted }: HabitEditorPr
     else save(validValues);
   }
 
-  // The section's content is laid out in the next frame.
+  // What was just added to the form is laid out in the next frame.
+  function scrollToEnd() {
+    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+  }
+
   function expandAndScroll() {
     setIsExpanded(true);
-    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    scrollToEnd();
   }
 
   function revealErrors(errors: FieldErrors<EditorValues>) {
@@ -114,6 +118,10 @@ export function HabitEditor({ initialValues, summary, isDeleted }: HabitEditorPr
           times={values.reminderTimes}
           hasTooMany={form.hasTooManyReminders}
           onChange={form.setReminderTimes}
+          onPermissionSettled={() => {
+            // A permission notice may have appeared below the visible part.
+            if (!isExpanded) scrollToEnd();
+          }}
         />
         <MoreFields
           {...draftFields}

@@ -1,7 +1,13 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type DayIndex, toDayIndex, toLocalDate, type Weekday } from '../../../domain/calendar';
+import {
+  type DayIndex,
+  MIN_DATE,
+  toDayIndex,
+  toLocalDate,
+  type Weekday,
+} from '../../../domain/calendar';
 import { isPerWeek } from '../../../domain/goals';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { DatePicker } from '../../../shared/components/DatePicker';
@@ -63,6 +69,7 @@ export function MoreFields(props: MoreFieldsProps): ReactElement {
           isVisible
           title={t('editor.startDate.title')}
           day={startDay}
+          minDay={toDayIndex(MIN_DATE)}
           maxDay={today}
           firstWeekday={firstWeekday}
           onConfirm={(day) => {
@@ -82,6 +89,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
+    marginVertical: -SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
   toggleLabel: { flex: 1 },

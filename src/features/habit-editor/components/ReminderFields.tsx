@@ -22,6 +22,8 @@ interface ReminderFieldsProps {
   times: string[];
   hasTooMany: boolean;
   onChange(times: string[]): void;
+  /** Called once the first reminder's permission prompt is answered, or was not needed. */
+  onPermissionSettled(): void;
 }
 
 interface ReminderChipProps {
@@ -60,7 +62,8 @@ function ReminderChip({ time, onPress, onRemove }: ReminderChipProps) {
   );
 }
 
-export function ReminderFields({ times, hasTooMany, onChange }: ReminderFieldsProps): ReactElement {
+export function ReminderFields(props: ReminderFieldsProps): ReactElement {
+  const { times, hasTooMany, onChange, onPermissionSettled } = props;
   const styles = useStyles();
   const { t } = useLocalization();
   const requestPermission = useAppStore((state) => state.requestNotificationPermission);
@@ -75,7 +78,7 @@ export function ReminderFields({ times, hasTooMany, onChange }: ReminderFieldsPr
   function replaceTime(previousTime: string, time: string) {
     setPickerTime(null);
     onChange(union(without(times, previousTime), [time]).sort());
-    if (times.length === 0) void requestPermission();
+    if (times.length === 0) void requestPermission().then(onPermissionSettled);
   }
 
   return (

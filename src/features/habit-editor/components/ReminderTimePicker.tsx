@@ -1,10 +1,16 @@
-import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { TimePickerModal } from 'react-native-paper-dates';
+import { type ComponentProps, type ReactElement, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { TimePicker } from 'react-native-paper-dates';
 
 import { MINUTES_PER_HOUR } from '../../../domain/calendar';
 import { toMinuteOfDay, toTimeText } from '../../../domain/localTime';
 import { useLocalization } from '../../../i18n/LocalizationContext';
+import { Button } from '../../../shared/components/Button';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Text } from '../../../shared/components/Text';
+import { createThemedStyles } from '../../../theme/ThemeProvider';
+import { RADIUS, SPACING, TYPOGRAPHY } from '../../../theme/tokens';
 
 interface ReminderTimePickerProps {
   /** `HH:mm`. */
@@ -13,31 +19,99 @@ interface ReminderTimePickerProps {
   onDismiss(): void;
 }
 
+type PickerProps = ComponentProps<typeof TimePicker>;
+type PickerChange = Parameters<PickerProps['onChange']>[0];
+
+const NOON_HOUR = 12;
 const HOURS_PER_DAY = 24;
-const CLOCK_DIALOG_WIDTH = 328;
+
+/**
+ * Returns the hour from 0 to 23 that the picker shows after `change`. The library reports a typed
+ * 12 as noon even beside AM, which is why its own TimePickerModal is not used.
+ */
+function resolveHours(change: PickerChange, previousHours: number, is24Hour: boolean): number {
+  const isPeriodSwitch = change.focused === 'hours';
+  if (is24Hour || isPeriodSwitch) return change.hours % HOURS_PER_DAY;
+  return (change.hours % NOON_HOUR) + (previousHours < NOON_HOUR ? 0 : NOON_HOUR);
+}
 
 export function ReminderTimePicker(props: ReminderTimePickerProps): ReactElement {
   const { time, onConfirm, onDismiss } = props;
+  const styles = useStyles();
   const { t, language, deviceLocale } = useLocalization();
-  const { width } = useWindowDimensions();
-  const minuteOfDay = toMinuteOfDay(time);
+  const [minuteOfDay, setMinuteOfDay] = useState(toMinuteOfDay(time));
+  const [focusedPart, setFocusedPart] = useState<PickerProps['focused']>('hours');
+  const [isTyping, setIsTyping] = useState(false);
+  const hours = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
+
+  function handleChange(change: PickerChange) {
+    const nextHours = resolveHours(change, hours, deviceLocale.uses24HourClock);
+    setMinuteOfDay(Math.floor(nextHours * MINUTES_PER_HOUR + change.minutes));
+    setFocusedPart(change.focused ?? focusedPart);
+  }
+
   return (
-    <TimePickerModal
-      visible
-      animationType="fade"
-      locale={language}
-      use24HourClock={deviceLocale.uses24HourClock}
-      defaultInputType={width < CLOCK_DIALOG_WIDTH ? 'keyboard' : 'picker'}
-      label={t('editor.reminders.pickerTitle')}
-      cancelLabel={t('common.cancel')}
-      confirmLabel={t('common.done')}
-      hours={Math.floor(minuteOfDay / MINUTES_PER_HOUR)}
-      minutes={minuteOfDay % MINUTES_PER_HOUR}
-      onDismiss={onDismiss}
-      // The picker can report midnight as hour 24.
-      onConfirm={({ hours, minutes }) =>
-        onConfirm(toTimeText((hours % HOURS_PER_DAY) * MINUTES_PER_HOUR + minutes))
-      }
-    />
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.close')}
+        style={isTyping && styles.aboveKeyboard}
+        contentContainerStyle={styles.dialog}
+      >
+        <Text role="heading" variant="header">
+          {t('editor.reminders.pickerTitle')}
+        </Text>
+        <TimePicker
+          locale={language}
+          use24HourClock={deviceLocale.uses24HourClock}
+          inputType={isTyping ? 'keyboard' : 'picker'}
+          inputFontSize={TYPOGRAPHY.display.fontSize}
+          hours={hours}
+          minutes={minuteOfDay % MINUTES_PER_HOUR}
+          focused={focusedPart}
+          onFocusInput={setFocusedPart}
+          onChange={handleChange}
+        />
+        <View style={styles.actions}>
+          <IconButton
+            icon={isTyping ? 'clock-outline' : 'keyboard-outline'}
+            label={t(isTyping ? 'editor.reminders.useClock' : 'editor.reminders.useKeyboard')}
+            onPress={() => {
+              Keyboard.dismiss();
+              setIsTyping(!isTyping);
+            }}
+          />
+          <Button
+            label={t('common.cancel')}
+            variant="secondary"
+            isCompact
+            onPress={onDismiss}
+            style={styles.action}
+          />
+          <Button
+            label={t('common.done')}
+            isCompact
+            onPress={() => onConfirm(toTimeText(minuteOfDay))}
+            style={styles.action}
+          />
+        </View>
+      </Modal>
+    </Portal>
   );
 }
+
+const useStyles = createThemedStyles((colours) => ({
+  aboveKeyboard: { justifyContent: 'flex-start', paddingTop: SPACING.xxl },
+  dialog: {
+    alignSelf: 'center',
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.card,
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1 },
+}));

@@ -14,6 +14,7 @@ import { useColours, useHabitPalette } from '../../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
 import type { DraftFields } from '../hooks/useEditorForm';
 import { ChoiceGrid } from './ChoiceGrid';
+import { RuleSummary } from './RuleSummary';
 
 interface ScheduleFieldsProps extends DraftFields {
   firstWeekday: Weekday;
@@ -51,10 +52,7 @@ export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
   const schedule = describeSchedule(localization, draft, firstWeekday);
 
   return (
-    <Section
-      title={title}
-      footnote={isPerWeek(draft) ? t('editor.schedule.perWeekHint', { schedule }) : undefined}
-    >
+    <Section title={title}>
       <SegmentedControl
         label={title}
         options={SCHEDULE_TYPES.map((value) => ({ value, label: t(`editor.schedule.${value}`) }))}
@@ -76,6 +74,7 @@ export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
           columnCount={LIMITS.perWeek}
         />
       )}
+      {isPerWeek(draft) && <RuleSummary rule={schedule} hint={t('editor.schedule.perWeekHint')} />}
       <FieldError message={errors.weekdays && t('editor.errors.weekdays')} />
     </Section>
   );

@@ -1,0 +1,177 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DatePickerModal } from 'react-native-paper-dates';
+
+import { buildHabit, TODAY } from '../../../../test/support/builders';
+import { advanceTime, renderApp } from '../../../../test/support/renderApp';
+import { SWATCHES } from '../../../theme/tokens';
+import { openEditor } from './editorDriver';
+
+const WATER = { name: 'Water', goalType: 'count', target: 8 };
+
+describe('saving', () => {
+  test('a name is enough for a daily habit that starts today', async () => {
+    const editor = await openEditor();
+    await editor.enterText('Name', '  Stretch ');
+    await editor.save();
+    expect(editor.listHabits()).toMatchObject([
+      { name: 'Stretch', goalType: 'once', target: 1, scheduleType: 'daily', startDate: TODAY },
+    ]);
+    expect(editor.getRouteName()).toBe('Today');
+  });
+
+  test('the goal, unit and weekdays are stored', async () => {
+    const editor = await openEditor({ draft: { name: 'Water' } });
+    await editor.choose('Count');
+    await editor.enterText('Target', '8');
+    await editor.enterText('Unit', 'glasses');
+    await editor.choose('Weekdays');
+    await editor.toggle('Tuesday');
+    await editor.toggle('Sunday');
+    await editor.save();
+    expect(editor.listHabits()).toMatchObject([
+      { goalType: 'count', target: 8, unit: 'glasses', weekdays: [0, 1, 3, 4, 5] },
+    ]);
+  });
+
+  test('the icon and the swatch are stored', async () => {
+    const editor = await openEditor({ draft: WATER });
+    await editor.press('Choose an icon');
+    await editor.choose('Glass');
+    await editor.choose('Teal');
+    await editor.save();
+    expect(editor.listHabits()).toMatchObject([{ icon: 'cup-water', colour: SWATCHES.teal }]);
+  });
+
+  test('a typed custom colour is stored', async () => {
+    const editor = await openEditor({ draft: WATER });
+    await editor.press('Custom colour');
+    await editor.enterText('Hex code', 'b45384');
+    await editor.save();
+    expect(editor.listHabits()).toMatchObject([{ colour: '#B45384' }]);
+  });
+
+  test('an earlier start date is stored', async () => {
+    const editor = await openEditor({ draft: { name: 'Smoking', mode: 'quit' } });
+    await editor.press('Start date');
+    await editor.press(/Today$/);
+    const date = new Date(2026, 2, 3, 23, 59);
+    act(() => screen.UNSAFE_getByType(DatePickerModal.type).props.onConfirm({ date }));
+    await editor.save();
+    expect(editor.listHabits()).toMatchObject([{ startDate: '2026-03-03' }]);
+  });
+
+  test('two quick taps create one habit', async () => {
+    const editor = await openEditor({ draft: WATER });
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await advanceTime();
+    expect(editor.listHabits()).toHaveLength(1);
+  });
+
+  test('a failed save is shown, and a second try stores what was typed', async () => {
+    const editor = await openEditor();
+    jest
+      .spyOn(editor.device.services.records, 'execute')
+      .mockRejectedValueOnce(new Error('Disk full'));
+    await editor.enterText('Name', 'Stretch');
+    await editor.save();
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn't be saved/);
+
+    await editor.save();
+    expect(editor.listHabits()).toMatchObject([{ name: 'Stretch' }]);
+  });
+});
+
+describe('validation', () => {
+  test('a missing name is refused', async () => {
+    const editor = await openEditor();
+    await editor.save();
+    expect(screen.getByText('Give your habit a name.')).toBeOnTheScreen();
+    expect(editor.listHabits()).toEqual([]);
+  });
+
+  test('a missing name is no error while other fields are edited', async () => {
+    const editor = await openEditor();
+    await editor.choose('Count');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test.each([
+    ['Name', 'a'.repeat(41), 'Use at most 40 characters.'],
+    ['Unit', 'a'.repeat(21), 'Use at most 20 characters.'],
+    ['Target', '1000', 'Enter a number from 1 to 999.'],
+    ['Target', '0', 'Enter a number from 1 to 999.'],
+    ['Target', '', 'Enter a number from 1 to 999.'],
+  ])('%s "%s" shows its error while typing', async (label, text, expectedError) => {
+    const editor = await openEditor({ draft: WATER });
+    await editor.enterText(label, text);
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
+  });
+
+  test('an error disappears once the field is valid', async () => {
+    const editor = await openEditor();
+    await editor.save();
+    await editor.enterText('Name', '💧'.repeat(40));
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('the last weekday cannot be left out', async () => {
+    const editor = await openEditor({ draft: { scheduleType: 'weekdays', weekdays: [1] } });
+    await editor.toggle('Monday');
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one day.');
+  });
+
+  test('a rescue step above the target opens its section on saving', async () => {
+    const editor = await openEditor({ draft: { ...WATER, rescueTarget: 6 } });
+    await editor.enterText('Target', '5');
+    await editor.save();
+    expect(screen.getByText('Enter a number from 1 to 5.')).toBeOnTheScreen();
+  });
+});
+
+describe('fields', () => {
+  test('weekdays follow the week start', async () => {
+    await openEditor({ draft: { scheduleType: 'weekdays' }, settings: { weekStart: 'sunday' } });
+    expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Sunday');
+  });
+
+  test('a quit habit reads as a limit and as clean days', async () => {
+    const draft = {
+      mode: 'quit',
+      goalType: 'count',
+      target: 3,
+      scheduleType: 'perWeek',
+      perWeek: 5,
+    };
+    await openEditor({ draft });
+    expect(screen.getByText('Stay under 3')).toBeOnTheScreen();
+    expect(screen.getByText('At least 5 clean days a week')).toBeOnTheScreen();
+  });
+
+  test('minutes step to the next multiple of five', async () => {
+    const editor = await openEditor({ draft: { goalType: 'minutes', target: 12 } });
+    await editor.press('Increase: Target');
+    expect(screen.getByLabelText('Target')).toHaveDisplayValue('15');
+  });
+
+  test('the rescue step starts at half the target', async () => {
+    const editor = await openEditor({ draft: WATER });
+    await editor.press('Rescue step, start date');
+    expect(screen.getByLabelText('Rescue step')).toHaveDisplayValue('4');
+  });
+
+  test('the rescue switch of a once-a-day habit sets the step to 1', async () => {
+    const editor = await openEditor({ draft: { name: 'Stretch' } });
+    await editor.press('Rescue step, start date');
+    await editor.setSwitch('Rescue step', true);
+    await editor.save();
+    expect(editor.listHabits()).toMatchObject([{ rescueTarget: 1 }]);
+  });
+
+  test('a new habit suggests a colour that no habit has', async () => {
+    const app = await renderApp({ habits: [buildHabit({ colour: SWATCHES.sky })] });
+    await app.navigate('HabitEditor', {});
+    expect(screen.getByRole('radio', { name: 'Violet' })).toBeChecked();
+  });
+});
