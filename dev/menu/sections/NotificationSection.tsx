@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import { toLocalDate } from '../../../src/domain/calendar';
@@ -13,7 +14,8 @@ function describeNotification({ wallTime, body }: LocalNotification): string {
   return `${toLocalDate(wallTime.day)} ${toTimeText(wallTime.minuteOfDay)} · ${body}`;
 }
 
-export function NotificationSection({ environment }: DevSectionProps): ReactElement {
+/** A phone uses its real notifications, so this controls only the browser preview. */
+export function NotificationSection({ environment }: DevSectionProps): ReactElement | null {
   const { notifier } = environment.standIns;
   const { reminders, reportError } = environment.services;
   const permissions = useStore(notifier.state);
@@ -28,6 +30,7 @@ export function NotificationSection({ environment }: DevSectionProps): ReactElem
     refreshSchedule();
   }
 
+  if (Platform.OS !== 'web') return null;
   return (
     <>
       <OptionGroup

@@ -79,6 +79,15 @@ export const scenes: Scene[] = [
   createNewHabitScene('time-picker', WATER, (page, t) =>
     pressButton(page, t('editor.reminders.add')),
   ),
+  createNewHabitScene('time-12-hour', WATER, async (page, t) => {
+    await page.evaluate(() => {
+      const { localization } = yeartileDev.store.getState();
+      const deviceLocale = { ...localization.deviceLocale, uses24HourClock: false };
+      yeartileDev.store.setState({ localization: { ...localization, deviceLocale } });
+    });
+    await pressButton(page, t('editor.reminders.add'));
+    await page.getByText('PM', { exact: true }).click();
+  }),
   createNewHabitScene('time-keyboard', WATER, async (page, t) => {
     await pressButton(page, t('editor.reminders.add'));
     await pressButton(page, t('editor.reminders.useKeyboard'));

@@ -20,7 +20,6 @@ export const editor = {
     target: 'Target',
     limit: 'Limit',
     unit: 'Unit',
-    unitPlaceholder: 'Unit (optional)',
     minutesADay_one: 'minute a day',
     minutesADay_other: 'minutes a day',
     noSlipHint: 'A day without a slip fills its square by itself.',

@@ -23,7 +23,6 @@ export const editor: Translated<typeof english> = {
     target: 'Objetivo',
     limit: 'Límite',
     unit: 'Unidad',
-    unitPlaceholder: 'Unidad (opcional)',
     minutesADay_one: 'minuto al día',
     minutesADay_other: 'minutos al día',
     noSlipHint: 'Un día sin deslices rellena su casilla solo.',

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { toLocalDate } from '../../domain/calendar';
 import { getTapIncrement } from '../../domain/goals';
 import { toTimeText } from '../../domain/localTime';
@@ -69,22 +71,39 @@ function describeNotification(
   };
 }
 
-/** Translates `planned`. With `hidesNames` it tells nothing about a habit and has no action. */
-export function createLocalNotification(
+/** Returns a key that is equal for two notifications of one plan only if their text is. */
+function getTextKey({ kind, habits }: PlannedNotification): string {
+  const habitKeys = habits.map(
+    ({ habit, progress: { goal, value } }) =>
+      `${habit.id}:${goal.goalType}:${value}/${goal.target}`,
+  );
+  return `${kind} ${habitKeys.join()}`;
+}
+
+/** Translates `plan`. With `hidesNames` no item tells anything about a habit or has an action. */
+export function createLocalNotifications(
   localization: Localization,
-  planned: PlannedNotification,
+  plan: readonly PlannedNotification[],
   hidesNames: boolean,
-): LocalNotification {
-  const { kind, instant, wallTime, day, habits } = planned;
-  // A rescue is accepted on Today, so only a single habit's reminder leads to that habit.
-  const item = kind === 'reminder' && habits.length === 1 ? habits[0] : undefined;
-  const hasCheckIn = item?.habit.mode === 'build' && !hidesNames;
-  return {
-    id: `${toLocalDate(wallTime.day)}T${toTimeText(wallTime.minuteOfDay)}_${kind}`,
-    instant,
-    wallTime,
-    ...describeNotification(localization, planned, hidesNames),
-    habitId: item?.habit.id ?? null,
-    checkIn: hasCheckIn ? { day, goalType: item.progress.goal.goalType } : null,
-  };
+): LocalNotification[] {
+  // Most texts repeat every day, and translating takes longer than planning.
+  const getText = memoize(
+    (planned: PlannedNotification) => describeNotification(localization, planned, hidesNames),
+    { getCacheKey: getTextKey },
+  );
+
+  return plan.map((planned) => {
+    const { kind, instant, wallTime, day, habits } = planned;
+    // A rescue is accepted on Today, so only a single habit's reminder leads to that habit.
+    const item = kind === 'reminder' && habits.length === 1 ? habits[0] : undefined;
+    const hasCheckIn = item?.habit.mode === 'build' && !hidesNames;
+    return {
+      id: `${toLocalDate(wallTime.day)}T${toTimeText(wallTime.minuteOfDay)}_${kind}`,
+      instant,
+      wallTime,
+      ...getText(planned),
+      habitId: item?.habit.id ?? null,
+      checkIn: hasCheckIn ? { day, goalType: item.progress.goal.goalType } : null,
+    };
+  });
 }

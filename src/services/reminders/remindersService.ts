@@ -16,7 +16,7 @@ import type { Service } from '../core/service';
 import type { HabitsState } from '../habits/habitsService';
 import { applyExternalCheckIn } from '../records/dayCommands';
 import type { RecordsService } from '../records/recordsService';
-import { createLocalNotification, createNotifierLabels } from './notificationContent';
+import { createLocalNotifications, createNotifierLabels } from './notificationContent';
 import type {
   ExactAlarmStatus,
   LocalNotification,
@@ -107,7 +107,7 @@ export function createRemindersService(dependencies: RemindersDependencies): Rem
     const { maxCount, maxDelayMilliseconds } = PLATFORM_LIMITS[platform];
     const { dayStartHour, isAppLockEnabled } = settings.state.getState();
     const { summaries, reminderTimesByHabitId } = habits.state.getState();
-    return planNotifications({
+    const plan = planNotifications({
       summaries,
       reminderTimesByHabitId,
       startsAt: now - maxDelayMilliseconds,
@@ -115,9 +115,8 @@ export function createRemindersService(dependencies: RemindersDependencies): Rem
       timeZone: clock.getTimeZone(),
       dayStartHour,
       maxCount,
-    }).map((planned) =>
-      createLocalNotification(localization.state.getState(), planned, isAppLockEnabled),
-    );
+    });
+    return createLocalNotifications(localization.state.getState(), plan, isAppLockEnabled);
   }
 
   const reconcile = createSerialTask(async () => {

@@ -97,6 +97,16 @@ describe('leaving', () => {
   });
 });
 
+test('Pause opens over the editor, for this habit', async () => {
+  const editor = await openWater();
+  await editor.press('Rescue step, start date, pause');
+  await editor.press(/Take a break/);
+  expect(editor.navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Pause',
+    params: { habitId: editor.listHabits()[0].id },
+  });
+});
+
 describe('deleting and archiving', () => {
   test('a cancelled Delete keeps the habit', async () => {
     const editor = await openWater();

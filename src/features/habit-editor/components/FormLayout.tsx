@@ -46,7 +46,12 @@ export function FormLayout({ scrollRef, footer, children }: FormLayoutProps): Re
 }
 
 const useStyles = createThemedStyles((colours) => ({
-  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

@@ -35,7 +35,7 @@ function TargetFields({ draft, errors, onChange }: DraftFields) {
           {draft.goalType === 'count' ? (
             <TextField
               label={t('editor.goal.unit')}
-              placeholder={t('editor.goal.unitPlaceholder')}
+              placeholder={t('editor.goal.unit')}
               value={draft.unit ?? ''}
               error={errors.unit && t('editor.errors.tooLong', { count: LIMITS.unitLength })}
               autoCapitalize="none"

@@ -30,8 +30,8 @@ test('an action that is delivered twice is recorded once', async () => {
 });
 
 test("an action on the next day is recorded for the notification's own date", async () => {
-  const { reminders, notification, time, listEntries } = await createNotifiedFixture();
-  time.now = Date.parse('2027-01-15T07:00Z');
+  const { reminders, notification, clock, listEntries } = await createNotifiedFixture();
+  clock.setNow('2027-01-15T07:00Z');
   await reminders.handleResponse({ action: 'checkIn', notification });
   expect(await listEntries()).toMatchObject([{ date: '2027-01-14', value: 1 }]);
 });

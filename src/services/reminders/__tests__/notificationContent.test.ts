@@ -4,7 +4,7 @@ import { buildEntry, buildHabit, buildSummary, TODAY } from '../../../../test/su
 import { createPlan } from '../../../domain/__tests__/planFixtures';
 import { toDayIndex } from '../../../domain/calendar';
 import { createLocalization } from '../../../i18n/localization';
-import { createLocalNotification, createNotifierLabels } from '../notificationContent';
+import { createLocalNotifications, createNotifierLabels } from '../notificationContent';
 
 const english = localize('en-GB');
 const water = buildHabit({ name: 'Water', goalType: 'count', target: 8, unit: 'glasses' });
@@ -18,7 +18,7 @@ function localize(languageTag) {
 }
 
 function describeFirst(summaries, { localization = english, hidesNames = false } = {}) {
-  return createLocalNotification(localization, createPlan(summaries, ['09:00'])[0], hidesNames);
+  return createLocalNotifications(localization, createPlan(summaries, ['09:00']), hidesNames)[0];
 }
 
 test('a single build habit has its name, its goal and a check-in for that day', () => {
@@ -30,9 +30,17 @@ test('a single build habit has its name, its goal and a check-in for that day', 
   });
 });
 
-test('a started habit shows its progress', () => {
+test('a started habit shows its progress, today only', () => {
   const summary = buildSummary(water, [buildEntry(water, TODAY, { value: 3 })]);
-  expect(describeFirst([summary]).body).toBe('3/8 glasses so far today.');
+  const [today, tomorrow] = createLocalNotifications(
+    english,
+    createPlan([summary], ['09:00']),
+    false,
+  );
+  expect([today.body, tomorrow.body]).toEqual([
+    '3/8 glasses so far today.',
+    "Today's goal: 8 glasses.",
+  ]);
 });
 
 test('a quit habit has no check-in action', () => {
@@ -59,7 +67,7 @@ test('a rescue names the smaller step and leads to Today', () => {
   const [planned] = createPlan([buildSummary(water)], ['18:00']);
   const habits = [{ ...planned.habits[0], rescueTarget: 4 }];
   expect(
-    createLocalNotification(english, { ...planned, kind: 'rescue', habits }, false),
+    createLocalNotifications(english, [{ ...planned, kind: 'rescue', habits }], false)[0],
   ).toMatchObject({
     body: 'Busy day? Just 4 glasses will keep your streak going.',
     habitId: null,
@@ -68,7 +76,9 @@ test('a rescue names the smaller step and leads to Today', () => {
 
 test('the last notification asks to open the app', () => {
   const planned = createPlan([buildSummary(water)], ['09:00']).at(-1);
-  expect(createLocalNotification(english, planned, false).title).toBe('Keep your reminders coming');
+  expect(createLocalNotifications(english, [planned], false)[0].title).toBe(
+    'Keep your reminders coming',
+  );
 });
 
 test.each([1, 2])('hidden names reveal nothing about %i habits', (habitCount) => {

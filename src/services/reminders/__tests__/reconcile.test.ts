@@ -70,8 +70,8 @@ test('nothing fires today for a habit that was done on another device', async ()
 });
 
 test('15:00 stays local 15:00 after a change of zone', async () => {
-  const { reminders, notifier, time } = await createReconciledFixture();
-  time.timeZone = 'America/New_York';
+  const { reminders, notifier, clock } = await createReconciledFixture();
+  clock.setTimeZone('America/New_York');
   await reminders.reconcile();
   expect(notifier.getScheduled()[0]).toMatchObject({
     id: TODAY_ID,
@@ -81,7 +81,7 @@ test('15:00 stays local 15:00 after a change of zone', async () => {
 
 test('turning on the app lock removes habit names from pending notifications', async () => {
   const { reminders, notifier, settings } = await createReconciledFixture();
-  settings.state.setState({ isAppLockEnabled: true });
+  await settings.update((stored) => ({ ...stored, isAppLockEnabled: true }));
   await reminders.reconcile();
   expect(notifier.getScheduled()[0].title).toBe('A habit for today');
   expect(JSON.stringify(notifier.getScheduled())).not.toContain('Water');
@@ -107,15 +107,15 @@ describe('on Android', () => {
   const options = { platform: 'android', exactAlarmStatus: 'denied' };
 
   test('a notification that is late but still needed stays pending', async () => {
-    const { reminders, notifier, time } = await createReconciledFixture(options);
-    time.now = Date.parse('2027-01-14T15:20Z');
+    const { reminders, notifier, clock } = await createReconciledFixture(options);
+    clock.setNow('2027-01-14T15:20Z');
     await reminders.reconcile();
     expect(listIds(notifier)[0]).toBe(TODAY_ID);
   });
 
   test('a notification that was delivered is not scheduled again', async () => {
-    const { reminders, notifier, time } = await createReconciledFixture(options);
-    time.now = Date.parse('2027-01-14T15:20Z');
+    const { reminders, notifier, clock } = await createReconciledFixture(options);
+    clock.setNow('2027-01-14T15:20Z');
     await notifier.cancel(TODAY_ID);
     await reminders.reconcile();
     expect(listIds(notifier)[0]).toBe('2027-01-15T15:00_reminder');
@@ -148,7 +148,7 @@ describe('while watching', () => {
       permissionStatus: 'denied',
     });
     notifier.state.setState({ permissionStatus: 'granted' });
-    lifecycle.emit('active');
+    lifecycle.setStatus('active');
     await delay(0);
     stopWatching();
     expect(listIds(notifier)[0]).toBe(TODAY_ID);
@@ -157,7 +157,7 @@ describe('while watching', () => {
   test('a check-in is applied at once when the app leaves the foreground', async () => {
     const { notifier, lifecycle, records, habitId, stopWatching } = await createWatchingFixture();
     await records.execute(editEntry(habitId, MEET_GOAL));
-    lifecycle.emit('background');
+    lifecycle.setStatus('background');
     await delay(0);
     stopWatching();
     expect(listIds(notifier)[0]).toBe('2027-01-15T15:00_reminder');
