@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createFakeCloudIdentity } from '../../dev/cloud/fakeCloudIdentity';
 import type { Observable } from '../../src/services/core/observable';
+import type { Unsubscribe } from '../../src/services/core/platform';
 import { deleteHabit } from '../../src/services/records/habitCommands';
 import { setUpRulesEnvironment, toDocument } from '../rules/rulesEnvironment';
 import { TODAY } from '../support/builders';
@@ -12,9 +13,9 @@ import { createSyncDevice, type SyncDevice, synchronizeInOrder } from '../sync/s
 
 const createBackend = setUpEmulatorBackends();
 const { writeAsServer } = setUpRulesEnvironment();
-const stopFunctions: (() => void)[] = [];
+const stopFunctions: (Unsubscribe | undefined)[] = [];
 
-afterEach(() => stopFunctions.splice(0).forEach((stop) => stop()));
+afterEach(() => stopFunctions.splice(0).forEach((stop) => stop?.()));
 
 function waitUntil<State>(state: Observable<State>, isExpected: (state: State) => boolean) {
   return new Promise<void>((resolve) => {
@@ -43,7 +44,7 @@ async function createSyncedPair(ownership: 'yearly' | 'grandfathered' = 'yearly'
 
 it('check 10: an offline check-in moves from Offline to idle and reaches the second device', async () => {
   const { phone, tablet, habitId } = await createSyncedPair();
-  stopFunctions.push(phone.sync.watch!(), tablet.sync.watch!());
+  stopFunctions.push(phone.sync.watch?.(), tablet.sync.watch?.());
   await synchronizeInOrder(phone, tablet);
 
   phone.network.setOnline(false);
@@ -100,7 +101,7 @@ it('keeps check-ins for a habit that the server has replaced with a tombstone', 
   await phone.records.execute(deleteHabit(habitId));
   await phone.sync.synchronize();
   await tablet.setValue(habitId, 3);
-  const [uid] = (await phone.backend.restoreSession())!.accountKey.split('/');
+  const uid = (await phone.backend.restoreSession())?.accountKey.split('/')[0];
   const { id, createdAt, updatedAt, deletedAt } = (await phone.readRecords()).habits[0];
   const tombstone = { id, createdAt, updatedAt, deletedAt, isPurged: true };
   await writeAsServer(`users/${uid}/habits/${habitId}`, toDocument(tombstone));
