@@ -39,7 +39,7 @@ export const backup = {
     monthFirst: 'The month comes first',
     safetyBackup: 'Making a safety backup…',
     saving: 'Importing…',
-    keepOpen: 'If this is interrupted, your habits stay as they were.',
+    keepOpen: 'If this is interrupted, nothing changes.',
     failed: "The import couldn't be saved",
     failedHint: 'Nothing was changed. Check that your phone has free space, then try again.',
     done: 'Import complete',
@@ -137,7 +137,7 @@ export const backup = {
     assumedOnceADay: 'The file has no target, so it is once a day.',
     assumedCount: 'The file has no target, so it is a count with a target of 1.',
     pauseAdded: 'It is archived, so it is paused after its last entry.',
-    frequencyConverted: '{{times}} in {{dayCount}} days becomes {{perWeek}} a week.',
+    frequencyConverted: '“{{times}}× in {{dayCount}} days” becomes {{perWeek}}× a week.',
     periodTargetConverted:
       '“At least {{amount, number}} in {{dayCount}} days” becomes any amount, {{perWeek}}× a week.',
     limitConverted: '“At most {{amount, number}}” becomes a quit habit: stay under {{target}}.',

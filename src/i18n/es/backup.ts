@@ -42,7 +42,7 @@ export const backup: Translated<typeof english> = {
     monthFirst: 'El mes va primero',
     safetyBackup: 'Creando una copia automática…',
     saving: 'Importando…',
-    keepOpen: 'Si se interrumpe, tus hábitos quedan como estaban.',
+    keepOpen: 'Si se interrumpe, no cambia nada.',
     failed: 'No se pudo guardar la importación',
     failedHint:
       'No se cambió nada. Comprueba que el teléfono tenga espacio libre e inténtalo de nuevo.',
@@ -145,7 +145,7 @@ export const backup: Translated<typeof english> = {
     assumedOnceADay: 'El archivo no indica una meta, así que es una vez al día.',
     assumedCount: 'El archivo no indica una meta, así que es una cantidad con meta de 1.',
     pauseAdded: 'Está archivado, así que queda en pausa tras su último registro.',
-    frequencyConverted: '{{times}} cada {{dayCount}} días pasa a ser {{perWeek}} por semana.',
+    frequencyConverted: '«{{times}}× cada {{dayCount}} días» pasa a ser {{perWeek}}× por semana.',
     periodTargetConverted:
       '«Al menos {{amount, number}} en {{dayCount}} días» pasa a ser cualquier cantidad, {{perWeek}}× por semana.',
     limitConverted:

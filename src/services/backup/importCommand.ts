@@ -1,14 +1,14 @@
-import { chunk, differenceBy, sumBy } from 'es-toolkit';
+import { chunk, sumBy } from 'es-toolkit';
 
-import { EMPTY_DAY_VALUE } from '../../domain/entryHistory';
 import type { RecordByCollection } from '../../domain/records';
 import { createUiYielder } from '../core/yieldToUi';
 import type { Command } from '../records/recordsService';
 import type { RecordsTransaction } from '../records/recordsTransaction';
 import { CHUNK_SIZE } from './chunkedLoop';
+import { listClearedContent } from './clearedContent';
 import type { ImportedFile } from './importedFile';
 import { type HabitContent, type ImportMode, planImport, type PlannedHabit } from './importPlan';
-import { countContent, isEntryRecorded, type RecordCounts } from './importPreview';
+import { countContent, type RecordCounts } from './importPreview';
 
 type SaveRecords = RecordsTransaction['saveEdits'];
 
@@ -33,28 +33,6 @@ async function saveContent(
     entries: await saveList('entries', content.entries),
     notes: await saveList('notes', content.notes),
     reminders: await saveList('reminders', content.reminders),
-  };
-}
-
-/** Returns the habit's stored records that the file lacks, cleared or marked deleted. */
-async function listClearedContent(
-  { repositories, timestamp }: RecordsTransaction,
-  planned: PlannedHabit,
-): Promise<HabitContent> {
-  const habitId = planned.habit.id;
-  const entries = await repositories.entries.listByHabit(habitId);
-  const notes = await repositories.notes.listByHabit(habitId);
-  const reminders = planned.keepsSettings ? [] : await repositories.reminders.listByHabit(habitId);
-  return {
-    entries: differenceBy(entries, planned.entries, (entry) => entry.date)
-      .filter(isEntryRecorded)
-      .map((entry) => ({ ...entry, ...EMPTY_DAY_VALUE })),
-    notes: differenceBy(notes, planned.notes, (note) => note.date)
-      .filter((note) => note.text !== '')
-      .map((note) => ({ ...note, text: '' })),
-    reminders: differenceBy(reminders, planned.reminders, (reminder) => reminder.id)
-      .filter((reminder) => reminder.deletedAt === null)
-      .map((reminder) => ({ ...reminder, deletedAt: timestamp })),
   };
 }
 
@@ -98,10 +76,16 @@ export function importRecords(
       return yieldToUi();
     }
 
+    const histories =
+      mode === 'replace' ? await transaction.repositories.entries.loadHistories() : null;
     const counts = { habitCount: 0, entryCount: 0, noteCount: 0 };
     for (const planned of plan.habits) {
-      if (mode === 'replace') {
-        await saveContent(await listClearedContent(transaction, planned), save, yieldToUi);
+      if (histories !== null) {
+        await saveContent(
+          await listClearedContent(transaction, planned, histories),
+          save,
+          yieldToUi,
+        );
       }
       const isHabitSaved = await saveHabit(transaction, planned, mode);
       const { entryCount, noteCount } = countContent(await saveContent(planned, save, reportChunk));

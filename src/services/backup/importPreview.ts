@@ -33,13 +33,9 @@ export interface ImportPreview extends RecordCounts {
   canReplace: boolean;
 }
 
-export function isEntryRecorded({ value, skipped }: Entry): boolean {
-  return value > 0 || skipped;
-}
-
 export function countContent({ entries, notes }: HabitContent): Omit<RecordCounts, 'habitCount'> {
   return {
-    entryCount: entries.filter(isEntryRecorded).length,
+    entryCount: entries.filter((entry) => entry.value > 0 || entry.skipped).length,
     noteCount: notes.filter((note) => note.text !== '').length,
   };
 }

@@ -9,6 +9,7 @@ import type { DateOrder, ImportContext } from '../importedFile';
 import { type Column, createCellError, getCell } from './columns';
 import type { CsvRow } from './csvRows';
 
+const MAX_DATE_LENGTH = 100;
 const MONTHS_PER_YEAR = 12;
 const LAST_TWO_DIGIT_YEAR_OF_2000S = 69;
 
@@ -54,6 +55,7 @@ function parseNamedMonthDate(text: string): LocalDate | null {
 
 /** Returns each date that `cell` can mean, by the order of its day and month. */
 function parseDateCell(cell: string): Record<DateOrder, LocalDate | null> {
+  if (cell.length > MAX_DATE_LENGTH) return { dayFirst: null, monthFirst: null };
   const text = stripTime(cell);
   const [, first, second, year] = YEAR_LAST_PATTERN.exec(text) ?? [];
   if (year !== undefined) {

@@ -10,8 +10,11 @@ import { importLoop } from './loopImporter';
 import { importTable } from './tableImporter';
 import { isZip } from './zipArchive';
 
+/** How much of a text decides its format. */
+const START_LENGTH = 1000;
+
 /** Also matches JSON below a comment or a code fence, so that the error names JSON as the cause. */
-const JSON_START_PATTERN = /^\s*((\/\/|```).*\s+)?(\{|\[\s*[[{\]"\d])/;
+const JSON_START_PATTERN = /^((\/\/|```).*\s+)?(\{|\[\s*[[{\]"\d])/;
 
 function parseJson(text: string): object {
   try {
@@ -34,8 +37,9 @@ function importJson(json: object, context: ImportContext): Promise<ImportedFile>
 async function importByContent(bytes: Uint8Array, context: ImportContext): Promise<ImportedFile> {
   if (isZip(bytes)) return importLoop(bytes, context);
   const text = await decodeText(bytes, context);
-  if (!/\S/.test(text)) throw new ImportError({ type: 'emptyFile' });
-  return JSON_START_PATTERN.test(text)
+  const start = text.trimStart().slice(0, START_LENGTH);
+  if (start === '') throw new ImportError({ type: 'emptyFile' });
+  return JSON_START_PATTERN.test(start)
     ? importJson(parseJson(text), context)
     : importTable(text, context);
 }
