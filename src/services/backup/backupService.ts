@@ -25,6 +25,7 @@ import { type ImportPreview, previewImport, type RecordCounts } from './importPr
 import { readAllRecords } from './readAllRecords';
 import {
   listSafetyBackups,
+  rotateSafetyBackups,
   type SafetyBackup,
   type SafetyBackupKind,
   saveSafetyBackup,
@@ -100,7 +101,7 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
 
   async function takeSafetyBackup(kind: SafetyBackupKind) {
     const createdAt = clock.getNow();
-    await saveSafetyBackup(backupDirectory, await readAllRecords(records), { kind, createdAt });
+    return saveSafetyBackup(backupDirectory, await readAllRecords(records), { kind, createdAt });
   }
 
   function takeDailyBackup() {
@@ -111,7 +112,8 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
       if (backups.some(({ kind, createdAt }) => kind === 'daily' && getDay(createdAt) === today)) {
         return;
       }
-      await takeSafetyBackup('daily');
+      const name = await takeSafetyBackup('daily');
+      if (name !== null) await rotateSafetyBackups(backupDirectory, name);
     });
   }
 
@@ -155,9 +157,12 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
       // What other devices added must be in the safety backup, and must be replaced too.
       if (mode === 'replace') await pullLatest();
       return runExclusive(async () => {
-        await takeSafetyBackup('import');
+        const name = await takeSafetyBackup('import');
         const reportShare = (share: number) => onProgress({ stage: 'saving', share });
-        return records.execute(importRecords(file, mode, reportShare));
+        const counts = await records.execute(importRecords(file, mode, reportShare));
+        // Only after the commit: the oldest backup may be the one that is being restored.
+        if (name !== null) await rotateSafetyBackups(backupDirectory, name).catch(reportError);
+        return counts;
       });
     },
     listSafetyBackups: () => listSafetyBackups(backupDirectory),

@@ -32,24 +32,34 @@ export async function listSafetyBackups(directory: BackupDirectory): Promise<Saf
 }
 
 /**
- * Writes `records` as a backup, then removes the oldest of its kind beyond the limit. Without a
- * habit it does neither, so that an empty database cannot rotate good backups away.
+ * Writes `records` as a backup and returns its name. Without a habit it writes none and returns
+ * null, so that an empty database cannot rotate good backups away.
  */
 export async function saveSafetyBackup(
   directory: BackupDirectory,
   records: RecordSet,
   { kind, createdAt }: Pick<SafetyBackup, 'kind' | 'createdAt'>,
-): Promise<void> {
+): Promise<string | null> {
   const habitCount = records.habits.filter((habit) => habit.deletedAt === null).length;
-  if (habitCount === 0) return;
+  if (habitCount === 0) return null;
 
   const name = `${kind}-${createdAt}-${habitCount}.json`;
   const files = await serializeExportFiles(records, toTimestamp(createdAt), NO_FILE_LIMITS);
   await directory.write(name, files.flat());
+  return name;
+}
 
-  // The new backup stays even when a clock that was set back makes it look the oldest.
+/**
+ * Removes the oldest backups beyond the limit that are of the kind of `newName`. That one stays
+ * even when a clock that was set back makes it look the oldest.
+ */
+export async function rotateSafetyBackups(
+  directory: BackupDirectory,
+  newName: string,
+): Promise<void> {
   const backups = await listSafetyBackups(directory);
-  const otherBackups = backups.filter((backup) => backup.kind === kind && backup.name !== name);
+  const kind = backups.find((backup) => backup.name === newName)?.kind;
+  const otherBackups = backups.filter((backup) => backup.kind === kind && backup.name !== newName);
   for (const backup of otherBackups.slice(KEPT_BACKUP_COUNT - 1)) {
     await directory.remove(backup.name);
   }

@@ -78,6 +78,7 @@ export function ProgressState({ progress }: { progress: ImportProgress }): React
     >
       <View style={styles.track}>
         <ProgressBar
+          key={progress.stage}
           indeterminate={!isSaving}
           animatedValue={isSaving ? share : undefined}
           color={primary}
@@ -85,7 +86,7 @@ export function ProgressState({ progress }: { progress: ImportProgress }): React
         />
       </View>
       <Text variant="label" tone="secondaryText" isCentred isTabular>
-        {formatPercent(share)}
+        {isSaving ? formatPercent(share) : ' '}
       </Text>
     </EmptyState>
   );

@@ -52,6 +52,32 @@ test('daily backups do not rotate away one from before an import', async () => {
   expect((await device.backup.listSafetyBackups()).at(-1).kind).toBe('import');
 });
 
+describe('with seven backups from before imports', () => {
+  const file = buildExportFile({ habits: [habit] });
+
+  async function createFullDevice() {
+    const device = await createBackupDevice({ habits: [habit] });
+    for (let index = 0; index < 7; index++) {
+      await device.importFile(file, 'merge');
+      device.advanceDays(1);
+    }
+    return device;
+  }
+
+  test('another import removes the oldest', async () => {
+    const device = await createFullDevice();
+    await device.importFile(file, 'merge');
+    expect((await listBackupDates(device)).at(-1)).toBe('2027-01-15');
+  });
+
+  test('an import that fails removes none', async () => {
+    const device = await createFullDevice();
+    jest.spyOn(device.records, 'execute').mockRejectedValue(new Error('disk full'));
+    await expect(device.importFile(file, 'merge')).rejects.toThrow('disk full');
+    expect((await listBackupDates(device)).at(-1)).toBe(TODAY);
+  });
+});
+
 test('the new backup is kept after the clock was set back', async () => {
   const device = await createBackupDevice({ habits: [habit] });
   await takeDailyBackups(device, 7);
