@@ -39,8 +39,8 @@ export function describeDayRecord(
   const { t } = localization;
   const status = getDayStatus(timeline, day);
   const progress = getDayProgress(timeline, day);
-  const isEmpty = progress.value === 0 && status !== 'pending';
-  if (isEmpty) return t(`daySheet.status.${status}`);
+  const isOpenToday = day === timeline.today && (status === 'pending' || status === 'clean');
+  if (progress.value === 0 && !isOpenToday) return t(`daySheet.status.${status}`);
   const text = describeDayProgress(localization, timeline.habit, progress, day === timeline.today);
   return status === 'rescued' ? `${text} · ${t('daySheet.status.rescued')}` : text;
 }

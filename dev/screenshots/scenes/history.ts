@@ -64,10 +64,7 @@ const SEEDED_SCENES: Record<string, NonNullable<Scene['open']>> = {
   'detail-search': (page) => openHabit(page, 'Read', 'NoteSearch'),
   async 'detail-search-no-results'(page, t) {
     await openHabit(page, 'Read', 'NoteSearch');
-    await page
-      .getByRole('searchbox', { name: t('habitDetail.search.title') })
-      .or(page.getByRole('textbox'))
-      .fill('poetry');
+    await page.getByPlaceholder(t('habitDetail.search.placeholder')).fill('poetry');
   },
   'detail-share': (page) => openHabit(page, 'Read', 'ShareYear'),
   'day-minutes': (page) => openDaySheet(page, 'Read', TODAY - 1),

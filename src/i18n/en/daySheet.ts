@@ -24,7 +24,7 @@ export const daySheet = {
   markDone: 'Mark done',
   skip: 'Skip day',
   unskip: 'Undo skip',
-  skipHint: 'A skipped day keeps your streak and is left out of your rates.',
+  skipHint: 'Skipped, your streak is safe',
   clear: 'Clear',
   startTimer: 'Start timer',
   note: 'Note',

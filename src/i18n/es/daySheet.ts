@@ -27,7 +27,7 @@ export const daySheet: Translated<typeof english> = {
   markDone: 'Completar',
   skip: 'Omitir día',
   unskip: 'No omitir',
-  skipHint: 'Un día omitido mantiene tu racha y no cuenta en tus porcentajes.',
+  skipHint: 'Omitido, tu racha sigue',
   clear: 'Borrar',
   startTimer: 'Iniciar temporizador',
   note: 'Nota',

@@ -1,4 +1,6 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import {
   buildEntries,
@@ -89,10 +91,24 @@ describe('the value', () => {
   test('a long press on the check-in button focuses the number keypad', async () => {
     const { user, pressButton } = await openDaySheet();
     await pressButton('Done');
+    const focusInput = jest.mocked(TextInput.prototype.focus).mockClear();
 
     await user.longPress(screen.getByRole('button', { name: 'Add 5 minutes to Read' }));
+    act(() => screen.UNSAFE_getByType(BottomSheet).props.onChange(0));
 
-    expect(getValueField().props).toMatchObject({ autoFocus: true, inputMode: 'numeric' });
+    expect(focusInput.mock.contexts.map((input) => (input as TextInput).props)).toMatchObject([
+      { 'aria-label': 'Value', inputMode: 'numeric' },
+    ]);
+  });
+
+  test('Start timer saves the typed value and opens the timer', async () => {
+    const { pressButton, readEntry, navigationRef } = await openDaySheet({ date: TODAY });
+    fireEvent.changeText(getValueField(), '12');
+
+    await pressButton('Start timer');
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Timer');
+    expect(await readEntry()).toMatchObject({ value: 12 });
   });
 
   test('a future day has nothing to edit', async () => {

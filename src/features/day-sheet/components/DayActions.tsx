@@ -3,58 +3,37 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { Chip } from '../../../shared/components/Chip';
-import { Text } from '../../../shared/components/Text';
 import { SPACING } from '../../../theme/tokens';
 import type { DayControlProps } from './dayControlProps';
 
-interface DayActionsProps extends DayControlProps {
-  onStartTimer: (() => void) | undefined;
-}
-
-export function DayActions({
-  habit,
-  progress,
-  onEdit,
-  onStartTimer,
-}: DayActionsProps): ReactElement {
+export function DayActions({ habit, progress, onEdit }: DayControlProps): ReactElement {
   const { t } = useLocalization();
   const { goal, value, isSkipped, isRescued } = progress;
   return (
-    <View style={styles.container}>
-      <View style={styles.chips}>
-        {habit.mode === 'build' && goal.goalType !== 'once' && (
-          <Chip
-            icon="check"
-            label={t('daySheet.markDone')}
-            isDisabled={value >= goal.target && !isSkipped}
-            onPress={() => onEdit({ type: 'setValue', value: Math.max(value, goal.target) })}
-          />
-        )}
+    <View style={styles.chips}>
+      {habit.mode === 'build' && goal.goalType !== 'once' && (
         <Chip
-          icon="debug-step-over"
-          label={t(isSkipped ? 'daySheet.unskip' : 'daySheet.skip')}
-          isSelected={isSkipped}
-          onPress={() => onEdit({ type: 'setSkipped', isSkipped: !isSkipped })}
+          icon="check"
+          label={t('daySheet.markDone')}
+          isDisabled={value >= goal.target && !isSkipped}
+          onPress={() => onEdit({ type: 'setValue', value: Math.max(value, goal.target) })}
         />
-        <Chip
-          label={t('daySheet.clear')}
-          isDisabled={value === 0 && !isSkipped && !isRescued}
-          onPress={() => onEdit({ type: 'setValue', value: 0 })}
-        />
-        {onStartTimer && (
-          <Chip icon="timer-outline" label={t('daySheet.startTimer')} onPress={onStartTimer} />
-        )}
-      </View>
-      {isSkipped && (
-        <Text variant="caption" tone="secondaryText" isCentred>
-          {t('daySheet.skipHint')}
-        </Text>
       )}
+      <Chip
+        icon="debug-step-over"
+        label={t(isSkipped ? 'daySheet.unskip' : 'daySheet.skip')}
+        isSelected={isSkipped}
+        onPress={() => onEdit({ type: 'setSkipped', isSkipped: !isSkipped })}
+      />
+      <Chip
+        label={t('daySheet.clear')}
+        isDisabled={value === 0 && !isSkipped && !isRescued}
+        onPress={() => onEdit({ type: 'setValue', value: 0 })}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
 });

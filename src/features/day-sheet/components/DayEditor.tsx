@@ -1,7 +1,8 @@
+import type { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
-import { type ReactElement, useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { DayIndex } from '../../../domain/calendar';
@@ -14,6 +15,7 @@ import { Button } from '../../../shared/components/Button';
 import { NotesFailure } from '../../../shared/components/NotesFailure';
 import { useAppStore } from '../../../store/AppContext';
 import { useNotes } from '../../../store/useNotes';
+import { RADIUS, SPACING } from '../../../theme/tokens';
 import { useNoteDraft, useValueDraft } from '../hooks/useDayDrafts';
 import { DayActions } from './DayActions';
 import { DoneToggle } from './DoneToggle';
@@ -41,12 +43,16 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
   const noteDraft = useNoteDraft(habit.id, day, notes);
 
   const [isNoteFocused, setIsNoteFocused] = useState(false);
-  const [shouldFocusValue, setShouldFocusValue] = useState(focusValue);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isLowWindow = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const showsOnlyNote = isNoteFocused && isKeyboardVisible && isLowWindow;
   const { goalType } = progress.goal;
   const canStartTimer = goalType === 'minutes' && day === timeline.today && !habit.archived;
+
+  const valueInputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
+  useEffect(() => {
+    if (focusValue && goalType !== 'once') valueInputRef.current?.focus();
+  }, [focusValue, goalType]);
 
   /** Applies `edit` on top of a typed value, or in place of an invalid one. */
   async function applyEdit(edit: EntryEdit) {
@@ -68,12 +74,6 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
     if (await saveAndClose()) navigation.navigate('Timer', { habitId: habit.id });
   }
 
-  function handleNoteFocusChange(isFocused: boolean) {
-    setIsNoteFocused(isFocused);
-    // The value field remounts after `showsOnlyNote`, and must not take the focus again.
-    setShouldFocusValue(false);
-  }
-
   const controlProps = { habit, progress, onEdit: (edit: EntryEdit) => void applyEdit(edit) };
   return (
     <>
@@ -82,25 +82,42 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
           {habit.mode === 'build' && goalType === 'once' ? (
             <DoneToggle {...controlProps} />
           ) : (
-            <ValueStepper
-              {...controlProps}
-              draft={valueDraft}
-              autoFocus={shouldFocusValue && goalType !== 'once'}
-            />
+            <ValueStepper {...controlProps} draft={valueDraft} inputRef={valueInputRef} />
           )}
-          <DayActions
-            {...controlProps}
-            onStartTimer={canStartTimer ? () => void startTimer() : undefined}
-          />
+          <DayActions {...controlProps} />
         </>
       )}
       {notes.isError && <NotesFailure onRetry={() => void notes.refetch()} />}
       <NoteField
         draft={noteDraft}
         isLoaded={notes.data !== undefined}
-        onFocusChange={handleNoteFocusChange}
+        onFocusChange={setIsNoteFocused}
       />
-      <Button label={t('common.done')} colour={habit.colour} onPress={() => void saveAndClose()} />
+      {/* One row, so that the sheet keeps its height and its arrows stay put from day to day. */}
+      <View style={styles.buttons}>
+        {canStartTimer && (
+          <Button
+            label={t('daySheet.startTimer')}
+            icon="timer-outline"
+            variant="secondary"
+            isCompact
+            onPress={() => void startTimer()}
+            style={styles.timerButton}
+          />
+        )}
+        <Button
+          label={t('common.done')}
+          colour={habit.colour}
+          onPress={() => void saveAndClose()}
+          style={styles.doneButton}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  timerButton: { flexShrink: 1, borderRadius: RADIUS.button },
+  doneButton: { flexGrow: 1 },
+});

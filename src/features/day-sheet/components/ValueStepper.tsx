@@ -1,8 +1,10 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import type { ComponentRef, ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
+import type { DayProgress } from '../../../domain/dayProgress';
 import { getTapIncrement } from '../../../domain/goals';
+import type { Habit } from '../../../domain/records';
 import { describeGoal } from '../../../i18n/habitText';
 import type { Localization } from '../../../i18n/localization';
 import { useLocalization } from '../../../i18n/LocalizationContext';
@@ -18,10 +20,10 @@ const BUTTON_SIZE = 56;
 
 interface ValueStepperProps extends DayControlProps {
   draft: Draft;
-  autoFocus: boolean;
+  inputRef: Ref<ComponentRef<typeof BottomSheetTextInput>>;
 }
 
-function describeTarget(localization: Localization, { habit, progress }: DayControlProps): string {
+function describeTarget(localization: Localization, habit: Habit, progress: DayProgress): string {
   const { t } = localization;
   const goalText = describeGoal(localization, habit, progress.goal);
   if (habit.mode === 'build') return t('daySheet.ofTarget', { amount: goalText });
@@ -32,7 +34,7 @@ function describeTarget(localization: Localization, { habit, progress }: DayCont
 
 /** The day's value, which can be typed or stepped, above the goal in force on that day. */
 export function ValueStepper(props: ValueStepperProps): ReactElement {
-  const { habit, progress, draft, autoFocus, onEdit } = props;
+  const { habit, progress, draft, inputRef, onEdit } = props;
   const styles = useStyles();
   const localization = useLocalization();
   const { t } = localization;
@@ -53,21 +55,22 @@ export function ValueStepper(props: ValueStepperProps): ReactElement {
         />
         <View style={styles.value}>
           <BottomSheetTextInput
+            ref={inputRef}
             aria-label={t('daySheet.value')}
             value={draft.text}
             onChangeText={draft.setText}
             onBlur={() => void draft.save()}
-            autoFocus={autoFocus}
             selectTextOnFocus
             inputMode="numeric"
             placeholder="0"
             placeholderTextColor={placeholderText}
             cursorColor={palette.base}
+            selectionColor={palette.border}
             maxFontSizeMultiplier={FIXED_SIZE_FONT_SCALE}
             style={[styles.input, !draft.isValid && styles.invalidInput]}
           />
           <Text variant="caption" tone="secondaryText" isCentred>
-            {describeTarget(localization, props)}
+            {describeTarget(localization, habit, progress)}
           </Text>
         </View>
         <IconButton

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { getDayStatus } from '../../../domain/dayStatus';
 import { useLocalization } from '../../../i18n/LocalizationContext';
@@ -14,6 +14,7 @@ export function DaySheetScreen({ route, navigation }: ScreenProps<'DaySheet'>): 
   const { habitId, day, focusValue = false } = route.params;
   const { t } = useLocalization();
   const summary = useHabitSummary(habitId);
+  const [isOpen, setIsOpen] = useState(false);
   if (summary === undefined) {
     return (
       <Sheet>
@@ -24,12 +25,13 @@ export function DaySheetScreen({ route, navigation }: ScreenProps<'DaySheet'>): 
 
   const { habit, timeline } = summary;
   const status = getDayStatus(timeline, day);
+  const statusText = status === 'skipped' ? t('daySheet.skipHint') : t(`daySheet.status.${status}`);
   return (
-    <Sheet>
+    <Sheet onOpen={() => setIsOpen(true)}>
       <DayHeader
         day={day}
         today={timeline.today}
-        subtitle={`${habit.name} · ${t(`daySheet.status.${status}`)}`}
+        subtitle={`${habit.name} · ${statusText}`}
         onChangeDay={(nextDay) => navigation.setParams({ day: nextDay, focusValue: false })}
       />
       {status === 'future' ? (
@@ -40,7 +42,7 @@ export function DaySheetScreen({ route, navigation }: ScreenProps<'DaySheet'>): 
           key={`${habitId}_${day}`}
           timeline={timeline}
           day={day}
-          focusValue={focusValue}
+          focusValue={focusValue && isOpen}
         />
       )}
     </Sheet>

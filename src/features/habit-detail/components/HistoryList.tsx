@@ -15,11 +15,12 @@ interface HistoryListProps {
   maxNoteLineCount?: number;
   header: ReactElement;
   onEndReached?(): void;
+  onScroll?(offset: number): void;
 }
 
 /** Lists `days` in one card. Each row is derived from the timeline when it comes into view. */
 export function HistoryList(props: HistoryListProps): ReactElement {
-  const { timeline, days, notes, maxNoteLineCount, header, onEndReached } = props;
+  const { timeline, days, notes, maxNoteLineCount, header, onEndReached, onScroll } = props;
   const insets = useSafeAreaInsets();
   return (
     <FlashList
@@ -38,6 +39,7 @@ export function HistoryList(props: HistoryListProps): ReactElement {
       )}
       ListHeaderComponent={header}
       onEndReached={onEndReached}
+      onScroll={({ nativeEvent }) => onScroll?.(nativeEvent.contentOffset.y)}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

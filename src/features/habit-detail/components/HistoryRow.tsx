@@ -41,6 +41,9 @@ export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps): Reac
 
 const useStyles = createThemedStyles((colours) => ({
   slice: {
+    // Overlaps the next slice, since the list can leave a gap of less than 1 dp between rows.
+    marginBottom: -1,
+    paddingBottom: 1,
     paddingHorizontal: SPACING.lg,
     borderLeftWidth: 1,
     borderRightWidth: 1,

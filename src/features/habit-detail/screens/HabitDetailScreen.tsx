@@ -25,6 +25,8 @@ import { YearCard } from '../components/YearCard';
 
 /** The history grows by this many days as the user nears its end. */
 const HISTORY_PAGE_SIZE = 120;
+/** Past this scroll offset the heading is out of view, and the header shows the name. */
+const HEADING_HEIGHT = 44;
 
 function HistoryHeading({ habitId }: { habitId: string }) {
   const { t } = useLocalization();
@@ -59,6 +61,7 @@ function HabitDetail({ summary }: { summary: HabitSummary }) {
   );
   const firstHistoryDay = getFirstHistoryDay(timeline, noteDays);
   const selection = useYearSelection({ firstHistoryDay, today, firstWeekday });
+  const [isHeadingHidden, setIsHeadingHidden] = useState(false);
   const [dayLimit, setDayLimit] = useState(HISTORY_PAGE_SIZE);
   const days = useMemo(
     () => range(today, Math.max(firstHistoryDay - 1, today - dayLimit), -1),
@@ -88,13 +91,17 @@ function HabitDetail({ summary }: { summary: HabitSummary }) {
   );
 
   return (
-    <Screen header={<ScreenHeader actions={actions} />} isScrollable={false}>
+    <Screen
+      header={<ScreenHeader title={isHeadingHidden ? habit.name : undefined} actions={actions} />}
+      isScrollable={false}
+    >
       <HistoryList
         timeline={timeline}
         days={days}
         notes={notes}
         maxNoteLineCount={2}
         onEndReached={() => setDayLimit(days.length + HISTORY_PAGE_SIZE)}
+        onScroll={(offset) => setIsHeadingHidden(offset > HEADING_HEIGHT)}
         header={
           <View style={styles.header}>
             <HabitHeading timeline={timeline} />

@@ -12,10 +12,11 @@ import { useContentWidth } from '../../../shared/components/Screen';
 import { useColours, useHabitPalette } from '../../../theme/ThemeProvider';
 import { TYPOGRAPHY } from '../../../theme/tokens';
 
-const HEIGHT = 180;
-const MONTH_LABEL_DAY = 15;
+const HEIGHT = 170;
+/** The chart leaves this much blank space at its right edge, which the card's padding absorbs. */
+const RIGHT_MARGIN = 12;
 /** The axis starts at the highest of these under the whole line, so noise never looks like a trend. */
-const AXIS_MINIMUMS = [0.6, 0.2, 0];
+const AXIS_MINIMUMS = [0.4, 0];
 
 /** The 30-day rate that ends on each of the last 90 days. */
 export function TrendChart({ timeline }: { timeline: Timeline }): ReactElement {
@@ -23,13 +24,13 @@ export function TrendChart({ timeline }: { timeline: Timeline }): ReactElement {
   const { t, formatDay, formatPercent } = localization;
   const colours = useColours();
   const { base } = useHabitPalette(timeline.habit.colour);
-  const width = useContentWidth() - CARD_HORIZONTAL_INSET;
+  const width = useContentWidth() - CARD_HORIZONTAL_INSET + RIGHT_MARGIN;
   const points = computeTrendLine(timeline).map(({ day, rate }) => ({ day, rate }));
   const rates = points.map(({ rate }) => rate).filter(isNotNil);
   const axisMinimum = AXIS_MINIMUMS.find((minimum) => rates.every((rate) => rate >= minimum)) ?? 0;
 
   function formatMonthLabel(day: number) {
-    return toDateParts(day).dayOfMonth === MONTH_LABEL_DAY ? formatDay(day, 'month') : '';
+    return toDateParts(day).dayOfMonth === 1 ? formatDay(day, 'month') : '';
   }
 
   return (

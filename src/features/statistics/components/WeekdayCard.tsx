@@ -44,6 +44,7 @@ export function WeekdayCard({ summary }: { summary: HabitSummary }): ReactElemen
   const localization = useLocalization();
   const { t, formatWeekday } = localization;
   const palette = useHabitPalette(summary.habit.colour);
+  const { weakestWeekday } = summary.statistics;
   const weekdays = listWeekdays(useAppStore((state) => state.firstWeekday));
   const bars = sortBy(listBars(localization, summary), [
     ({ weekday }) => weekdays.indexOf(weekday),
@@ -65,7 +66,7 @@ export function WeekdayCard({ summary }: { summary: HabitSummary }): ReactElemen
       </Text>
       <View accessible role="img" aria-label={spokenSummary} style={styles.chart}>
         {bars.map(({ weekday, share, text }) => {
-          const isWeakest = weekday === summary.statistics.weakestWeekday;
+          const isWeakest = weekday === weakestWeekday;
           const labelProps = {
             variant: isWeakest ? 'badge' : 'small',
             tone: isWeakest ? 'text' : 'secondaryText',
@@ -73,7 +74,7 @@ export function WeekdayCard({ summary }: { summary: HabitSummary }): ReactElemen
             adjustsFontSizeToFit: true,
           } as const;
           const height = Math.max((share ?? 0) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
-          const fill = isWeakest ? palette.base : palette.progress;
+          const fill = isWeakest || weakestWeekday === null ? palette.base : palette.progress;
           return (
             <View key={weekday} style={styles.column}>
               <Text {...labelProps}>{text}</Text>
