@@ -19,7 +19,7 @@ export const STORE_BEHAVIOURS = ['normal', 'stall', 'fail', 'refuse', 'cancel', 
 
 export type StoreBehaviour = (typeof STORE_BEHAVIOURS)[number];
 
-export interface FakeBillingState extends FakeStoreAccount {
+interface FakeBillingState extends FakeStoreAccount {
   behaviour: StoreBehaviour;
   /** Identifies the person's purchase to the server. */
   purchaseId: string;

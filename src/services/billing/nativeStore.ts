@@ -1,7 +1,7 @@
 // The interface of modules/store-billing: facts as StoreKit 2 and Play Billing report them.
 // Times are epoch milliseconds.
 
-export interface StoreProduct {
+interface StoreProduct {
   productId: string;
   displayPrice: string;
   price: number;
