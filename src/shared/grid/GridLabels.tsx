@@ -9,8 +9,7 @@ import { FIXED_SIZE_FONT_SCALE } from '../../theme/tokens';
 import { Text } from '../components/Text';
 import { GRID_PITCH, SQUARE_SIDE } from './gridPaths';
 
-export const WEEKDAY_LABELS_WIDTH = 24;
-const MONTH_LABELS_HEIGHT = 22;
+export const MONTH_LABELS_HEIGHT = 22;
 const MONTH_LABEL_WIDTH = 30;
 
 interface LabelsProps {
@@ -46,7 +45,7 @@ export const MonthLabels = memo(function MonthLabels({ range, pitch }: LabelsPro
   );
 });
 
-/** Names the rows of a grid that has `MonthLabels` above it. */
+/** Names the rows of a grid, inside a parent that is as high as the grid. */
 export const WeekdayLabels = memo(function WeekdayLabels({
   range,
   pitch,
@@ -69,10 +68,6 @@ export const WeekdayLabels = memo(function WeekdayLabels({
 const styles = StyleSheet.create({
   months: { height: MONTH_LABELS_HEIGHT },
   month: { position: 'absolute' },
-  weekdays: {
-    width: WEEKDAY_LABELS_WIDTH,
-    justifyContent: 'space-between',
-    paddingTop: MONTH_LABELS_HEIGHT,
-  },
+  weekdays: { flex: 1, justifyContent: 'space-between' },
   weekday: { justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { type ReactElement, useLayoutEffect } from 'react';
+import { type ReactElement, useDeferredValue, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedRef,
@@ -11,8 +11,8 @@ import { type DayIndex, DAYS_PER_WEEK } from '../../domain/calendar';
 import type { GridRange } from '../../domain/gridRange';
 import { Square, type Squares, type SquareState } from '../../domain/squares';
 import { useLocalization } from '../../i18n/LocalizationContext';
-import { SPACING } from '../../theme/tokens';
-import { MonthLabels, WEEKDAY_LABELS_WIDTH, WeekdayLabels } from './GridLabels';
+import { SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { MONTH_LABELS_HEIGHT, MonthLabels, WeekdayLabels } from './GridLabels';
 import { GridLegend } from './GridLegend';
 import { getGridSize, getPitch, GRID_PITCH } from './gridPaths';
 import { Minimap } from './Minimap';
@@ -20,6 +20,7 @@ import { PressableGrid } from './PressableGrid';
 
 /** The pitch is the nearest one to this at which whole columns fill the viewport. */
 const PREFERRED_PITCH = 31;
+const WEEKDAY_LABELS_WIDTH = 24;
 
 interface YearExplorerProps {
   /** What the spoken summary calls the grid. */
@@ -56,6 +57,8 @@ export function YearExplorer(props: YearExplorerProps): ReactElement {
     scrollRef.current?.scrollTo({ x: initialOffset, animated: false });
   }, [scrollRef, initialOffset, range.originDay]);
 
+  // The labels are most of the views here, so they follow the squares in a background render.
+  const showsLabels = useDeferredValue(true, false);
   const grid = { range, squares, colour };
   const summary = t('habitDetail.grid.summary', {
     label,
@@ -75,7 +78,9 @@ export function YearExplorer(props: YearExplorerProps): ReactElement {
         contentWidth={contentWidth}
       />
       <View style={styles.row}>
-        <WeekdayLabels range={range} pitch={pitch} />
+        <View style={styles.weekdays}>
+          {showsLabels && <WeekdayLabels range={range} pitch={pitch} />}
+        </View>
         <Animated.ScrollView
           ref={scrollRef}
           horizontal
@@ -86,7 +91,9 @@ export function YearExplorer(props: YearExplorerProps): ReactElement {
           bounces={false}
         >
           <View>
-            <MonthLabels range={range} pitch={pitch} />
+            <View style={styles.months}>
+              {showsLabels && <MonthLabels range={range} pitch={pitch} />}
+            </View>
             <PressableGrid
               {...grid}
               width={contentWidth}
@@ -97,7 +104,9 @@ export function YearExplorer(props: YearExplorerProps): ReactElement {
           </View>
         </Animated.ScrollView>
       </View>
-      <GridLegend squares={squares} colour={colour} />
+      <View style={styles.legend}>
+        {showsLabels && <GridLegend squares={squares} colour={colour} />}
+      </View>
     </View>
   );
 }
@@ -105,4 +114,7 @@ export function YearExplorer(props: YearExplorerProps): ReactElement {
 const styles = StyleSheet.create({
   explorer: { gap: SPACING.md },
   row: { flexDirection: 'row' },
+  weekdays: { width: WEEKDAY_LABELS_WIDTH, paddingTop: MONTH_LABELS_HEIGHT },
+  months: { height: MONTH_LABELS_HEIGHT },
+  legend: { minHeight: TYPOGRAPHY.small.lineHeight },
 });

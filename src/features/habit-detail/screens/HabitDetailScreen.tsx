@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { range } from 'es-toolkit';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getFirstHistoryDay } from '../../../domain/historyRange';
@@ -67,6 +67,8 @@ function HabitDetail({ summary }: { summary: HabitSummary }) {
     () => range(today, Math.max(firstHistoryDay - 1, today - dayLimit), -1),
     [today, firstHistoryDay, dayLimit],
   );
+  // The first frame shows the year; the rows follow in a background render.
+  const showsHistory = useDeferredValue(true, false);
 
   const actions = (
     <>
@@ -97,7 +99,7 @@ function HabitDetail({ summary }: { summary: HabitSummary }) {
     >
       <HistoryList
         timeline={timeline}
-        days={days}
+        days={showsHistory ? days : []}
         notes={notes}
         maxNoteLineCount={2}
         onEndReached={() => setDayLimit(days.length + HISTORY_PAGE_SIZE)}
@@ -109,7 +111,7 @@ function HabitDetail({ summary }: { summary: HabitSummary }) {
             <StreaksCard summary={summary} />
             <YearCard timeline={timeline} selection={selection} noteDays={noteDays} />
             {isError && <NotesFailure onRetry={() => void refetch()} />}
-            <HistoryHeading habitId={habitId} />
+            {showsHistory && <HistoryHeading habitId={habitId} />}
           </View>
         }
       />
