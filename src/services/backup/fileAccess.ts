@@ -18,7 +18,7 @@ export interface PickedFile extends FileInfo {
   release(): void;
 }
 
-export interface OutgoingFile {
+interface OutgoingFile {
   name: string;
   type: keyof typeof FILE_TYPES;
   chunks: FileChunks;

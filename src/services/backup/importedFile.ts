@@ -39,7 +39,7 @@ export type Adjustment =
   | { type: 'scaled'; factor: number }
   | { type: 'columnsIgnored'; columns: string };
 
-export interface HabitDetails {
+interface HabitDetails {
   /** The name as the file spells it, before shortening. */
   sourceName: string;
   adjustments: Adjustment[];

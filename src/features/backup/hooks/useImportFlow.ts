@@ -7,7 +7,7 @@ import type { ImportMode } from '../../../services/backup/importPlan';
 import type { ImportPreview, RecordCounts } from '../../../services/backup/importPreview';
 import { useServices } from '../../../store/AppContext';
 
-export type ImportStep =
+type ImportStep =
   | { type: 'choosing' }
   | { type: 'reading' }
   /** `problem` is null when the file could not even be opened. */

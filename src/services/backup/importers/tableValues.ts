@@ -8,7 +8,7 @@ import { createNumberReader } from './numberColumn';
 import type { TableLayout } from './tableLayout';
 
 /** What one row says about its day. `remark` marks a row that the preview must count. */
-export interface RowValue {
+interface RowValue {
   amount: number;
   isSkipped: boolean;
   remark?: 'emptyValues' | 'partialDays';
