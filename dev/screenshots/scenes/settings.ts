@@ -5,7 +5,10 @@ export const scenes: Scene[] = [
   {
     name: 'settings-top',
     hasCloud: true,
-    open: (page) => navigateTo(page, 'Tabs', { screen: 'Settings' }),
+    async open(page, t) {
+      await navigateTo(page, 'Tabs', { screen: 'Settings' });
+      await page.getByText(t('sync.status.idle')).waitFor();
+    },
   },
   {
     name: 'settings-bottom',

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '../../../i18n/LocalizationContext';
@@ -19,6 +19,12 @@ export function AppLockScreen(): ReactElement {
   const { hasPasscode, hasFailed, isAuthenticating } = useAppLockState();
   const isEnabled = useAppStore((state) => state.settings.isAppLockEnabled);
   const reportSaveFailure = useAppStore((state) => state.reportSaveFailure);
+  const [hasToggled, setHasToggled] = useState(false);
+
+  function handleToggle(isOn: boolean) {
+    setHasToggled(true);
+    void reportSaveFailure(appLock.setEnabled(isOn));
+  }
 
   useEffect(() => {
     const refreshHasPasscode = () => void appLock.refreshHasPasscode().catch(reportError);
@@ -42,7 +48,7 @@ export function AppLockScreen(): ReactElement {
           title={t('appLock.toggle')}
           isOn={isEnabled}
           isDisabled={isAuthenticating || (!hasPasscode && !isEnabled)}
-          onChange={(isOn) => void reportSaveFailure(appLock.setEnabled(isOn))}
+          onChange={handleToggle}
         />
       </ListSection>
       {!hasPasscode && (
@@ -52,7 +58,7 @@ export function AppLockScreen(): ReactElement {
           message={t(isEnabled ? 'appLock.noPasscode.whileOn' : 'appLock.noPasscode.whileOff')}
         />
       )}
-      {hasFailed && <Notice kind="error" title={t('appLock.failed')} />}
+      {hasToggled && hasFailed && <Notice kind="error" title={t('appLock.failed')} />}
       <ListSection title={t('appLock.effects.title')}>
         <ListRow
           icon="eye-off-outline"

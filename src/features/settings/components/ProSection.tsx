@@ -21,7 +21,7 @@ export function ProSection(): ReactElement {
         icon="star-outline"
         iconColour={SWATCHES.green}
         title={t('paywall.plan.manage')}
-        subtitle={`${plan.name} · ${plan.detail}`}
+        subtitle={`${plan.name}\n${plan.detail}`}
         onPress={() => navigation.navigate('Plan')}
       />
       <ListRow
