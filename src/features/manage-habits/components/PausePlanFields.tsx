@@ -54,7 +54,7 @@ export function PausePlanFields({ plan, onChange }: PausePlanFieldsProps): React
             <ListRow
               key={field}
               title={t(`manageHabits.pause.${field}`)}
-              value={formatDay(plan[field], 'shortWithYear')}
+              subtitle={formatDay(plan[field], 'longWithYear')}
               onPress={() => setEditedField(field)}
             />
           ))}

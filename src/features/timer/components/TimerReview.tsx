@@ -56,13 +56,6 @@ export function TimerReview({ habit, timer, onCancel }: TimerReviewProps): React
   const stepButtonProps = { size: STEP_BUTTON_SIZE, backgroundColour: subtleFill };
   return (
     <>
-      {suggestedMinutes === null && (
-        <Notice
-          kind="warning"
-          title={t('timer.review.limitTitle')}
-          message={t('timer.review.limitMessage')}
-        />
-      )}
       <Card style={styles.card}>
         <View>
           <Text role="heading" variant="header">
@@ -107,6 +100,13 @@ export function TimerReview({ habit, timer, onCancel }: TimerReviewProps): React
           onPress={handleSave}
         />
       </Card>
+      {suggestedMinutes === null && (
+        <Notice
+          kind="warning"
+          title={t('timer.review.limitTitle')}
+          message={t('timer.review.limitMessage')}
+        />
+      )}
       <Button label={t('timer.review.back')} variant="plain" isCompact onPress={onCancel} />
     </>
   );
