@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
 import { navigateTo } from '../../browser/appDriver';
 import type { Scene } from '../scene';
@@ -14,30 +15,26 @@ function lockApp(page: Page, promptResult: 'cancelled' | 'failed') {
   }, promptResult);
 }
 
+async function openAppLockOn(page: Page): Promise<void> {
+  await navigateTo(page, 'AppLock');
+  await page.getByRole('switch').click();
+}
+
+async function openAppLockNoPasscode(page: Page): Promise<void> {
+  await page.evaluate(() => yeartileDev.standIns.authenticator.setHasPasscode(false));
+  await navigateTo(page, 'AppLock');
+}
+
+async function openAppLockFailedOverPicker(page: Page, t: TFunction): Promise<void> {
+  await navigateTo(page, 'Pause', {});
+  await page.getByText(t('manageHabits.pause.kinds.untilDate.title')).click();
+  await page.getByText(t('manageHabits.pause.lastDay')).click();
+  await lockApp(page, 'failed');
+}
+
 export const scenes: Scene[] = [
-  {
-    name: 'app-lock-on',
-    async open(page) {
-      await navigateTo(page, 'AppLock');
-      await page.getByRole('switch').click();
-    },
-  },
-  {
-    name: 'app-lock-no-passcode',
-    async open(page) {
-      await page.evaluate(() => yeartileDev.standIns.authenticator.setHasPasscode(false));
-      await navigateTo(page, 'AppLock');
-    },
-  },
+  { name: 'app-lock-on', open: openAppLockOn },
+  { name: 'app-lock-no-passcode', open: openAppLockNoPasscode },
   { name: 'app-lock-locked', seed: 'realisticYear', open: (page) => lockApp(page, 'cancelled') },
-  {
-    name: 'app-lock-failed-over-picker',
-    seed: 'realisticYear',
-    async open(page, t) {
-      await navigateTo(page, 'Pause', {});
-      await page.getByText(t('manageHabits.pause.kinds.untilDate.title')).click();
-      await page.getByText(t('manageHabits.pause.lastDay')).click();
-      await lockApp(page, 'failed');
-    },
-  },
+  { name: 'app-lock-failed-over-picker', seed: 'realisticYear', open: openAppLockFailedOverPicker },
 ];

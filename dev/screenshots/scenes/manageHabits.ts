@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
 import { findHabitId, navigateTo } from '../../browser/appDriver';
 import type { Scene } from '../scene';
@@ -29,65 +30,53 @@ async function deleteHabit(page: Page, name: string) {
   );
 }
 
+async function openManageHabitsList(page: Page, t: TFunction): Promise<void> {
+  await navigateTo(page, 'ManageHabits');
+  await page.getByLabel(t('manageHabits.archiveHabit', { name: 'Morning run' })).click();
+}
+
+async function openManageHabitsDropped(page: Page): Promise<void> {
+  await dragFirstHabit(page, 150);
+  await page.mouse.up();
+  await page.waitForFunction(() =>
+    yeartileDev.store.getState().summaries[0]?.habit.name.startsWith('Read'),
+  );
+}
+
+async function openRecentlyDeletedList(page: Page): Promise<void> {
+  await deleteHabit(page, 'Read');
+  await deleteHabit(page, 'Meditate');
+  await navigateTo(page, 'RecentlyDeleted');
+}
+
+async function openPauseOne(page: Page, t: TFunction): Promise<void> {
+  await navigateTo(page, 'Pause', { habitId: await findHabitId(page, 'Meditate') });
+  await page.getByText(t('manageHabits.pause.kinds.untilDate.title')).click();
+}
+
+async function openPauseAll(page: Page, t: TFunction): Promise<void> {
+  await navigateTo(page, 'Pause', {});
+  await page.getByRole('button', { name: t('manageHabits.pause.save', { count: 6 }) }).click();
+  await page.getByText(t('manageHabits.pause.intro')).waitFor({ state: 'detached' });
+  await page.evaluate(() => yeartileDev.store.getState().dismissMessage());
+  await navigateTo(page, 'Pause', {});
+}
+
+async function openPauseDatePicker(page: Page, t: TFunction): Promise<void> {
+  await navigateTo(page, 'Pause', {});
+  await page.getByText(t('manageHabits.pause.kinds.past.title')).click();
+  await page.getByText(t('manageHabits.pause.firstDay')).click();
+}
+
 export const scenes: Scene[] = [
-  {
-    name: 'manage-habits-list',
-    seed,
-    async open(page, t) {
-      await navigateTo(page, 'ManageHabits');
-      await page.getByLabel(t('manageHabits.archiveHabit', { name: 'Morning run' })).click();
-    },
-  },
+  { name: 'manage-habits-list', seed, open: openManageHabitsList },
   { name: 'manage-habits-dragging', seed, open: (page) => dragFirstHabit(page, 150) },
-  {
-    name: 'manage-habits-dropped',
-    seed,
-    async open(page) {
-      await dragFirstHabit(page, 150);
-      await page.mouse.up();
-      await page.waitForFunction(() =>
-        yeartileDev.store.getState().summaries[0]?.habit.name.startsWith('Read'),
-      );
-    },
-  },
+  { name: 'manage-habits-dropped', seed, open: openManageHabitsDropped },
   { name: 'manage-habits-empty', open: (page) => navigateTo(page, 'ManageHabits') },
-  {
-    name: 'recently-deleted-list',
-    seed,
-    async open(page) {
-      await deleteHabit(page, 'Read');
-      await deleteHabit(page, 'Meditate');
-      await navigateTo(page, 'RecentlyDeleted');
-    },
-  },
+  { name: 'recently-deleted-list', seed, open: openRecentlyDeletedList },
   { name: 'recently-deleted-empty', open: (page) => navigateTo(page, 'RecentlyDeleted') },
-  {
-    name: 'pause-one',
-    seed,
-    async open(page, t) {
-      await navigateTo(page, 'Pause', { habitId: await findHabitId(page, 'Meditate') });
-      await page.getByText(t('manageHabits.pause.kinds.untilDate.title')).click();
-    },
-  },
-  {
-    name: 'pause-all',
-    seed,
-    async open(page, t) {
-      await navigateTo(page, 'Pause', {});
-      await page.getByRole('button', { name: t('manageHabits.pause.save', { count: 6 }) }).click();
-      await page.getByText(t('manageHabits.pause.intro')).waitFor({ state: 'detached' });
-      await page.evaluate(() => yeartileDev.store.getState().dismissMessage());
-      await navigateTo(page, 'Pause', {});
-    },
-  },
-  {
-    name: 'pause-date-picker',
-    seed,
-    async open(page, t) {
-      await navigateTo(page, 'Pause', {});
-      await page.getByText(t('manageHabits.pause.kinds.past.title')).click();
-      await page.getByText(t('manageHabits.pause.firstDay')).click();
-    },
-  },
+  { name: 'pause-one', seed, open: openPauseOne },
+  { name: 'pause-all', seed, open: openPauseAll },
+  { name: 'pause-date-picker', seed, open: openPauseDatePicker },
   { name: 'pause-empty', open: (page) => navigateTo(page, 'Pause', {}) },
 ];

@@ -20,13 +20,27 @@ async function startTimer(page: Page, elapsedMinutes: number) {
   return habitId;
 }
 
-async function openTimer(page: Page, elapsedMinutes: number) {
+async function openTimer(page: Page, elapsedMinutes: number): Promise<void> {
   await navigateTo(page, 'Timer', { habitId: await startTimer(page, elapsedMinutes) });
 }
 
-async function openReview(page: Page, t: TFunction, elapsedMinutes: number) {
+async function openReview(page: Page, t: TFunction, elapsedMinutes: number): Promise<void> {
   await openTimer(page, elapsedMinutes);
   await page.getByRole('button', { name: t('timer.finish') }).click();
+}
+
+async function openTimerForgotten(page: Page, t: TFunction): Promise<void> {
+  await openReview(page, t, 2000);
+  await page.getByRole('button', { name: t('timer.review.addUnknown') }).click();
+}
+
+async function openTimerDiscard(page: Page, t: TFunction): Promise<void> {
+  await openTimer(page, 8.4);
+  await page.getByRole('button', { name: t('timer.discard.action') }).click();
+}
+
+async function openTimerBanner(page: Page): Promise<void> {
+  await startTimer(page, 8.4);
 }
 
 export const scenes: Scene[] = [
@@ -43,27 +57,7 @@ export const scenes: Scene[] = [
     open: (page) => openTimer(page, 72),
   },
   { name: 'timer-review', seed, open: (page, t) => openReview(page, t, 18) },
-  {
-    name: 'timer-forgotten',
-    seed,
-    async open(page, t) {
-      await openReview(page, t, 2000);
-      await page.getByRole('button', { name: t('timer.review.addUnknown') }).click();
-    },
-  },
-  {
-    name: 'timer-discard',
-    seed,
-    async open(page, t) {
-      await openTimer(page, 8.4);
-      await page.getByRole('button', { name: t('timer.discard.action') }).click();
-    },
-  },
-  {
-    name: 'timer-banner',
-    seed,
-    async open(page) {
-      await startTimer(page, 8.4);
-    },
-  },
+  { name: 'timer-forgotten', seed, open: openTimerForgotten },
+  { name: 'timer-discard', seed, open: openTimerDiscard },
+  { name: 'timer-banner', seed, open: openTimerBanner },
 ];

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 import type { DayProgress } from '../../../domain/dayProgress';
 import type { Habit } from '../../../domain/records';
@@ -8,6 +7,7 @@ import { isTimerRunning, SECONDS_PER_MINUTE, type Timer } from '../../../domain/
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { formatElapsedTime } from '../../../i18n/timerText';
 import { getHabitIcon, Icon } from '../../../shared/components/Icon';
+import { ProgressRing } from '../../../shared/components/ProgressRing';
 import { Text } from '../../../shared/components/Text';
 import { useElapsedSeconds } from '../../../store/useElapsedSeconds';
 import { useHabitPalette } from '../../../theme/ThemeProvider';
@@ -15,23 +15,6 @@ import { FIXED_SIZE_FONT_SCALE, SPACING } from '../../../theme/tokens';
 
 const SIZE = 256;
 const STROKE_WIDTH = 14;
-const CENTRE = SIZE / 2;
-const RADIUS = CENTRE - STROKE_WIDTH / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const CIRCLE = { cx: CENTRE, cy: CENTRE, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
-
-function Arc({ share, colour }: { share: number; colour: string }) {
-  if (share === 0) return null;
-  const length = Math.min(share, 1) * CIRCUMFERENCE;
-  return (
-    <Circle
-      {...CIRCLE}
-      stroke={colour}
-      strokeLinecap="round"
-      strokeDasharray={[length, CIRCUMFERENCE]}
-    />
-  );
-}
 
 interface TimerDialProps {
   habit: Habit;
@@ -54,10 +37,13 @@ export function TimerDial({ habit, timer, progress }: TimerDialProps): ReactElem
   return (
     <View style={styles.container}>
       <View accessible role="timer" style={styles.dial}>
-        <Svg width={SIZE} height={SIZE} style={styles.drawing}>
-          <Circle {...CIRCLE} stroke={palette.tint} />
-          <Arc share={totalMinutes / target} colour={palette.base} />
-        </Svg>
+        <ProgressRing
+          size={SIZE}
+          strokeWidth={STROKE_WIDTH}
+          share={totalMinutes / target}
+          colour={palette.base}
+          trackColour={palette.tint}
+        />
         <Icon name={getHabitIcon(habit)} size={28} colour={palette.base} />
         <Text variant="display" isTabular maxFontSizeMultiplier={FIXED_SIZE_FONT_SCALE}>
           {formatElapsedTime(elapsedSeconds)}
@@ -82,5 +68,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xs,
   },
-  drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });
