@@ -74,14 +74,14 @@ export const backup: Translated<typeof english> = {
     replaceAction: 'Reemplazar mis hábitos',
     habitsHeading: 'Después de importar',
     alreadyHere: 'Ya lo tienes',
-    staysDeleted: 'Eliminaste este hábito, así que sigue en Eliminados recientemente.',
+    staysDeleted: 'Eliminaste este hábito, así que sigue en Eliminados hace poco.',
     archived: 'Archivado',
     streaks: 'Racha: {{current}} · Mejor: {{best}}',
     confirmTitle: '¿Reemplazar tus hábitos?',
     confirmMessage:
       'Se quitarán los registros, notas y recordatorios que no estén en el archivo. Antes se crea una copia automática.',
-    confirmRemoved_one: '{{count, number}} hábito pasa a Eliminados recientemente.',
-    confirmRemoved_other: '{{count, number}} hábitos pasan a Eliminados recientemente.',
+    confirmRemoved_one: '{{count, number}} hábito pasa a Eliminados hace poco.',
+    confirmRemoved_other: '{{count, number}} hábitos pasan a Eliminados hace poco.',
   },
   safety: {
     title: 'Copias automáticas',
