@@ -21,6 +21,7 @@ describe('a per-week habit with two of three days met', () => {
     await openOnSundayNight();
 
     expect(screen.getByRole('button', { name: /Current streak: 1 week\./ })).toBeOnTheScreen();
+    expect(screen.getByText('3 times a week · 2/3 this week')).toBeOnTheScreen();
     expect(countDrawnSquares(Square.Level4)).toBe(5);
   });
 

@@ -5,6 +5,8 @@ import { findHabitId, navigateTo } from '../../browser/appDriver';
 import type { Scene } from '../scene';
 
 const TODAY = toDayIndex('2027-01-14');
+/** Playwright would scroll the sheet's container to reach a control that is still sliding in. */
+const SHEET_ANIMATION_MILLISECONDS = 1000;
 
 async function openHabit(
   page: Page,
@@ -17,6 +19,7 @@ async function openHabit(
 async function openDaySheet(page: Page, name: string, day: number, focusValue = false) {
   await openHabit(page, name);
   await navigateTo(page, 'DaySheet', { habitId: await findHabitId(page, name), day, focusValue });
+  await page.waitForTimeout(SHEET_ANIMATION_MILLISECONDS);
 }
 
 function openOverview(page: Page): Promise<void> {

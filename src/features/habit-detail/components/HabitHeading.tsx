@@ -28,9 +28,12 @@ export const HabitHeading = memo(function HabitHeading(props: {
   const isRescuing = useAppStore((state) => state.rescueDecisions.get(habitId) === 'accepted');
   const progress = getDayProgress(props.timeline, today);
   const rescueTarget = isRescuing ? getRescueTarget(habit, progress.goal) : null;
-  const goalText = describeGoal(localization, habit, habit);
-  const scheduleText = describeSchedule(localization, habit, firstWeekday);
-  const isOnceGoal = habit.goalType === 'once';
+  const isCheckbox = habit.mode === 'build' && habit.goalType === 'once';
+  const captionParts = [
+    !isCheckbox && describeGoal(localization, habit, habit),
+    describeSchedule(localization, habit, firstWeekday),
+    progress.week && localization.t('habit.progress.week', { ...progress.week }),
+  ];
 
   return (
     <>
@@ -41,7 +44,7 @@ export const HabitHeading = memo(function HabitHeading(props: {
             {habit.name}
           </Text>
           <Text variant="caption" tone="secondaryText">
-            {isOnceGoal && habit.mode === 'build' ? scheduleText : `${goalText} · ${scheduleText}`}
+            {captionParts.filter(Boolean).join(' · ')}
           </Text>
         </View>
         {!habit.archived && (
