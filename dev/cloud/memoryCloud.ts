@@ -2,8 +2,11 @@ import { pick } from 'es-toolkit';
 
 import { MILLISECONDS_PER_DAY } from '../../src/domain/calendar';
 import type { ServerEntitlement } from '../../src/domain/cloudContract';
-import { COLLECTION_NAMES, type CollectionName } from '../../src/domain/records';
-import { DELETION_RETENTION_DAYS } from '../../src/services/records/queries';
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  DELETION_RETENTION_DAYS,
+} from '../../src/domain/records';
 import { createMemoryCollection, type MemoryCollection } from './memoryCollection';
 
 export interface MemoryAccount {

@@ -15,6 +15,9 @@ export const LIMITS = {
   listLength: 2000,
 } as const;
 
+/** How long a deleted habit can be restored, on a device and in the cloud. */
+export const DELETION_RETENTION_DAYS = 30;
+
 export const MAX_TARGETS = { once: 1, count: 999, minutes: 1440 } as const;
 
 function createIntegerSchema(min: number, max: number) {

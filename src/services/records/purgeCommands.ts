@@ -1,7 +1,6 @@
 import { MILLISECONDS_PER_DAY } from '../../domain/calendar';
 import { deriveId } from '../../domain/derivedIds';
-import type { Habit } from '../../domain/records';
-import { DELETION_RETENTION_DAYS } from './queries';
+import { DELETION_RETENTION_DAYS, type Habit } from '../../domain/records';
 import type { Command } from './recordsService';
 import type { RecordsTransaction } from './recordsTransaction';
 

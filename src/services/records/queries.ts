@@ -1,8 +1,6 @@
 import type { Repositories } from '../../db/repositories';
 import { type DayIndex, MILLISECONDS_PER_DAY, toDayIndex } from '../../domain/calendar';
-import type { Habit } from '../../domain/records';
-
-export const DELETION_RETENTION_DAYS = 30;
+import { DELETION_RETENTION_DAYS, type Habit } from '../../domain/records';
 
 export interface DeletedHabit {
   habit: Habit;

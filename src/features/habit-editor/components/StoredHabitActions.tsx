@@ -2,10 +2,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { archiveHabit, findPauseOn, unarchiveHabit } from '../../../domain/pauses';
-import type { Habit } from '../../../domain/records';
+import { DELETION_RETENTION_DAYS, type Habit } from '../../../domain/records';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { changeHabits, deleteHabit } from '../../../services/records/habitCommands';
-import { DELETION_RETENTION_DAYS } from '../../../services/records/queries';
 import { Button } from '../../../shared/components/Button';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { ListRow } from '../../../shared/components/ListRow';

@@ -3,13 +3,10 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { MILLISECONDS_PER_DAY } from '../../../domain/calendar';
+import { DELETION_RETENTION_DAYS } from '../../../domain/records';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { restoreHabit } from '../../../services/records/habitCommands';
-import {
-  type DeletedHabit,
-  DELETION_RETENTION_DAYS,
-  listDeletedHabits,
-} from '../../../services/records/queries';
+import { type DeletedHabit, listDeletedHabits } from '../../../services/records/queries';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { IconTile } from '../../../shared/components/IconTile';
