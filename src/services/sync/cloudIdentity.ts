@@ -1,7 +1,7 @@
 import type { IdentityToken } from '../../domain/cloudContract';
 import type { Unsubscribe } from '../core/platform';
 
-export type PlatformAccount =
+type PlatformAccount =
   | { status: 'signedOut' }
   /** `accountId` is an opaque local value that detects a change of account. Android has none. */
   | { status: 'available'; accountId: string | null };

@@ -6,7 +6,7 @@ import { mergeDocuments } from './mergeDocuments';
 import type { EndPositions } from './pullChanges';
 
 /** Bounds the size of a snapshot while another device uploads a long history. */
-export const LIVE_PAGE_SIZE = 100;
+const LIVE_PAGE_SIZE = 100;
 
 interface LiveChangesOptions {
   session: CloudSession;

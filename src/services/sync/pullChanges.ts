@@ -13,7 +13,7 @@ export const PULL_PAGE_SIZE = 250;
  * `serverUpdatedAt` is the time of a request, not of its commit, so a document can appear behind
  * one that was already read. A cursor therefore stays this far behind the server's clock.
  */
-export const OVERLAP_MILLISECONDS = 2 * MILLISECONDS_PER_MINUTE;
+const OVERLAP_MILLISECONDS = 2 * MILLISECONDS_PER_MINUTE;
 
 const CONTENT_COLLECTIONS = ['entries', 'notes', 'reminders'] as const;
 

@@ -14,7 +14,7 @@ import type { CloudSession } from './cloudBackend';
 import { mergeDocuments } from './mergeDocuments';
 import { hasErrorCode, SyncError } from './syncError';
 
-export const PUSH_BATCH_SIZE = 200;
+const PUSH_BATCH_SIZE = 200;
 
 interface PushOptions {
   session: CloudSession;

@@ -13,7 +13,7 @@ export type SyncOffReason =
   | 'cloudDataDeleted'
   | 'sessionEnded';
 
-export type SyncErrorCause =
+type SyncErrorCause =
   Exclude<SyncErrorCode, 'offline' | 'sessionEnded' | 'cancelled'> | 'unexpected';
 
 export type SyncProgress =

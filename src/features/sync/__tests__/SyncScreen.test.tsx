@@ -1,5 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
+import { createMemoryBackend } from '../../../../dev/cloud/memoryBackend';
+import { createMemoryCloud } from '../../../../dev/cloud/memoryCloud';
 import { buildHabit } from '../../../../test/support/builders';
 import { advanceTime, renderApp } from '../../../../test/support/renderApp';
 import { editEntry } from '../../../services/records/dayCommands';
@@ -151,4 +154,17 @@ it('offers no switch or deletion in a build without Firebase', async () => {
   expectStatus('Sync off');
   expect(screen.queryByLabelText('Sync this device')).not.toBeOnTheScreen();
   expect(screen.queryByText('Delete cloud data')).not.toBeOnTheScreen();
+});
+
+it('tells a new device on Today that habits are on their way, until they arrive', async () => {
+  const cloud = createMemoryCloud();
+  cloud.getAccount('first').collections.habits.save([[water.id, water]], cloud.getServerTime());
+  const loadCloudBackend = () => delay(1000).then(() => createMemoryBackend(cloud));
+  await renderApp({ dependencies: { loadCloudBackend } });
+  expect(screen.getByText(/your habits are on their way/)).toBeOnTheScreen();
+  expect(screen.queryByText('No habits yet')).not.toBeOnTheScreen();
+
+  await advanceTime(1000);
+
+  expect(screen.getByText('Water')).toBeOnTheScreen();
 });
