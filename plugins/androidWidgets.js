@@ -1,5 +1,11 @@
-const { snakeCase } = require('es-toolkit');
-const { AndroidConfig, withFinalizedMod, withPlugins, XML } = require('expo/config-plugins');
+const { snakeCase, unionBy } = require('es-toolkit');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withFinalizedMod,
+  withPlugins,
+  XML,
+} = require('expo/config-plugins');
 const path = require('node:path');
 
 const {
@@ -56,6 +62,19 @@ const WIDGETS = [
   },
 ];
 
+/** The Kotlin package of `modules/widget-providers`. */
+const PROVIDERS_PACKAGE = 'expo.modules.widgetproviders';
+
+/** The first removes the library's image provider, and the second takes over its authority. */
+const IMAGE_PROVIDERS = [
+  { 'android:name': 'com.reactnativeandroidwidget.RNWidgetImageProvider', 'tools:node': 'remove' },
+  {
+    'android:name': `${PROVIDERS_PACKAGE}.WidgetImageProvider`,
+    'android:authorities': '${applicationId}.rnwidget.imageprovider',
+    'android:exported': 'true',
+  },
+];
+
 const FONT_PATHS = [
   ICON_FONT_PATH,
   require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
@@ -96,6 +115,17 @@ async function writeWidgetResources(config) {
   return config;
 }
 
+function replaceImageProvider(config) {
+  const manifest = AndroidConfig.Manifest.ensureToolsAvailable(config.modResults);
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+  application.provider = unionBy(
+    IMAGE_PROVIDERS.map((attributes) => ({ $: attributes })),
+    application.provider ?? [],
+    ({ $ }) => $['android:name'],
+  );
+  return config;
+}
+
 function withAndroidWidgets(config) {
   const widgets = WIDGETS.map(({ textKey, attributes, ...widget }) => ({
     ...widget,
@@ -104,6 +134,7 @@ function withAndroidWidgets(config) {
   }));
   return withPlugins(config, [
     ['react-native-android-widget', { fonts: FONT_PATHS, widgets }],
+    [withAndroidManifest, replaceImageProvider],
     // A finalized mod runs last, after the library has written its files.
     [withFinalizedMod, ['android', writeWidgetResources]],
   ]);

@@ -26,6 +26,10 @@ const WIDGET_CATEGORIES = {
   RingWidget: 'home_screen|keyguard',
 };
 
+const PROVIDERS_PACKAGE = 'expo.modules.widgetproviders';
+const WIDGET_LIBRARY_MANIFEST_PATH =
+  'node_modules/react-native-android-widget/android/src/main/AndroidManifestNew.xml';
+
 const getName = (element) => element.$['android:name'];
 
 async function readPermissions(manifestPath) {
@@ -65,6 +69,24 @@ function checkAndroidProject(projectDirectory, packageName) {
     const { activity } = await readApplication();
     assert.ok(activity.map(getName).includes('.WidgetConfigurationActivity'));
     assert.ok(hasClass(`${packageName}.WidgetConfigurationActivity`));
+  });
+
+  it("replaces the widget library's image provider under the same authority", async () => {
+    const libraryManifest = await readXml(
+      path.join(projectDirectory, WIDGET_LIBRARY_MANIFEST_PATH),
+    );
+    const [{ $: libraryAttributes }] = libraryManifest.manifest.application[0].provider;
+    const { provider } = await readApplication();
+    assert.deepEqual(
+      provider.map(({ $ }) => $),
+      [
+        {
+          'android:name': `com.reactnativeandroidwidget${libraryAttributes['android:name']}`,
+          'tools:node': 'remove',
+        },
+        { ...libraryAttributes, 'android:name': `${PROVIDERS_PACKAGE}.WidgetImageProvider` },
+      ],
+    );
   });
 
   it("has the widgets' fonts", () => {
