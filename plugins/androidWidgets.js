@@ -6,6 +6,7 @@ const {
   withPlugins,
   XML,
 } = require('expo/config-plugins');
+const { writeFile } = require('node:fs/promises');
 const path = require('node:path');
 
 const {
@@ -108,10 +109,24 @@ async function extendProviderInfo(resourceDirectory, { name, textKey, attributes
   await XML.writeXMLAsync({ path: filePath, xml });
 }
 
-async function writeWidgetResources(config) {
-  const resourceDirectory = path.join(config.modRequest.platformProjectRoot, 'app/src/main/res');
+/** Overwrites the receiver that the library generates, to give it another superclass. */
+async function writeReceiverClass(javaDirectory, packageName, { name }) {
+  const source = `package ${packageName};
+
+public class ${name} extends ${PROVIDERS_PACKAGE}.TapIdWidgetProvider {}
+`;
+  await writeFile(path.join(javaDirectory, ...packageName.split('.'), `${name}.java`), source);
+}
+
+async function writeWidgetFiles(config) {
+  const mainDirectory = path.join(config.modRequest.platformProjectRoot, 'app/src/main');
+  const resourceDirectory = path.join(mainDirectory, 'res');
+  const javaDirectory = path.join(mainDirectory, 'java');
   for (const language of LANGUAGES) await writeStrings(resourceDirectory, language);
-  for (const widget of WIDGETS) await extendProviderInfo(resourceDirectory, widget);
+  for (const widget of WIDGETS) {
+    await extendProviderInfo(resourceDirectory, widget);
+    await writeReceiverClass(javaDirectory, `${config.android.package}.widget`, widget);
+  }
   return config;
 }
 
@@ -136,7 +151,7 @@ function withAndroidWidgets(config) {
     ['react-native-android-widget', { fonts: FONT_PATHS, widgets }],
     [withAndroidManifest, replaceImageProvider],
     // A finalized mod runs last, after the library has written its files.
-    [withFinalizedMod, ['android', writeWidgetResources]],
+    [withFinalizedMod, ['android', writeWidgetFiles]],
   ]);
 }
 

@@ -1,6 +1,6 @@
 const { XML } = require('expo/config-plugins');
 const assert = require('node:assert/strict');
-const { existsSync, readdirSync } = require('node:fs');
+const { existsSync, readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 const { it } = require('node:test');
 
@@ -42,8 +42,9 @@ function checkAndroidProject(projectDirectory, packageName) {
   const manifestPath = path.join(mainDirectory, 'AndroidManifest.xml');
   const readXml = (filePath) => XML.readXMLAsync({ path: path.resolve(mainDirectory, filePath) });
   const readApplication = async () => (await readXml(manifestPath)).manifest.application[0];
-  const hasClass = (className) =>
-    existsSync(path.join(mainDirectory, 'java', `${className.replaceAll('.', '/')}.java`));
+  const getClassPath = (className) =>
+    path.join(mainDirectory, 'java', `${className.replaceAll('.', '/')}.java`);
+  const hasClass = (className) => existsSync(getClassPath(className));
 
   function listLibraryManifestPaths() {
     const moduleNames = readdirSync(path.join(projectDirectory, 'modules'));
@@ -106,6 +107,11 @@ function checkAndroidProject(projectDirectory, packageName) {
     it(`has a private receiver for ${widgetName}`, async () => {
       assert.equal((await findReceiver()).$['android:exported'], 'false');
       assert.ok(hasClass(`${packageName}.widget.${widgetName}`));
+    });
+
+    it(`gives each tap on ${widgetName} an id`, () => {
+      const source = readFileSync(getClassPath(`${packageName}.widget.${widgetName}`), 'utf8');
+      assert.ok(source.includes(`extends ${PROVIDERS_PACKAGE}.TapIdWidgetProvider`), source);
     });
 
     it(`offers ${widgetName} for ${category}`, async () => {
