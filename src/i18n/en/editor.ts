@@ -9,9 +9,13 @@ export const editor = {
     custom: 'Custom',
     customLabel: 'Custom colour',
     hex: 'Hex code',
-    hue: 'Hue',
-    saturation: 'Saturation',
-    brightness: 'Brightness',
+    spectrum: 'More colours',
+    shades: {
+      pastel: '{{hue}}, pastel',
+      muted: '{{hue}}, muted',
+      deep: '{{hue}}, deep',
+      dark: '{{hue}}, dark',
+    },
   },
   goal: {
     title: 'Goal',

@@ -12,9 +12,13 @@ export const editor: Translated<typeof english> = {
     custom: 'Personalizado',
     customLabel: 'Color personalizado',
     hex: 'Código hexadecimal',
-    hue: 'Tono',
-    saturation: 'Saturación',
-    brightness: 'Brillo',
+    spectrum: 'Más colores',
+    shades: {
+      pastel: '{{hue}}, tono pastel',
+      muted: '{{hue}}, tono apagado',
+      deep: '{{hue}}, tono intenso',
+      dark: '{{hue}}, tono oscuro',
+    },
   },
   goal: {
     title: 'Meta',

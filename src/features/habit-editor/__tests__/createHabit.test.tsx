@@ -42,6 +42,14 @@ describe('saving', () => {
     expect(editor.listHabits()).toMatchObject([{ icon: 'cup-water', colour: SWATCHES.teal }]);
   });
 
+  test('a colour chosen from the spectrum is stored', async () => {
+    const editor = await openEditor({ draft: WATER });
+    await editor.press('Custom colour');
+    await editor.choose('Red, deep');
+    await editor.save();
+    expect(editor.listHabits()).toMatchObject([{ colour: '#AF1D1D' }]);
+  });
+
   test('a typed custom colour is stored', async () => {
     const editor = await openEditor({ draft: WATER });
     await editor.press('Custom colour');

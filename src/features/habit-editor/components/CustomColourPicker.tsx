@@ -1,23 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ColorPicker, {
-  BrightnessSlider,
-  HueSlider,
-  SaturationSlider,
-} from 'reanimated-color-picker';
 
 import { habitDraftSchema } from '../../../domain/records';
 import { useLocalization } from '../../../i18n/LocalizationContext';
-import { Card } from '../../../shared/components/Card';
 import { TextField } from '../../../shared/components/TextField';
 import { RADIUS, SPACING } from '../../../theme/tokens';
+import { ColourSpectrum } from './ColourSpectrum';
 
 interface CustomColourPickerProps {
   colour: string;
   onChange(colour: string): void;
 }
 
-const SLIDER_THICKNESS = 32;
 const PREVIEW_SIZE = 48;
 
 /** Returns `text` as `#RRGGBB`, or null when it is no such colour. The `#` is optional. */
@@ -29,7 +23,7 @@ function parseColour(text: string): string | null {
 export function CustomColourPicker({ colour, onChange }: CustomColourPickerProps): ReactElement {
   const { t } = useLocalization();
   const [typed, setTyped] = useState<{ text: string; colour: string } | null>(null);
-  // What was typed gives way once a slider or a swatch sets another colour.
+  // What was typed gives way once the spectrum or a swatch sets another colour.
   const text = typed?.colour === colour ? typed.text : colour.toUpperCase();
 
   function handleChangeText(nextText: string) {
@@ -39,27 +33,8 @@ export function CustomColourPicker({ colour, onChange }: CustomColourPickerProps
   }
 
   return (
-    <Card style={styles.stack}>
-      <ColorPicker
-        value={colour}
-        sliderThickness={SLIDER_THICKNESS}
-        thumbSize={SLIDER_THICKNESS}
-        thumbShape="circle"
-        boundedThumb
-        enableColorAnnouncements={false}
-        onCompleteJS={({ hex }) => onChange(hex.toUpperCase())}
-        style={styles.stack}
-      >
-        <HueSlider accessibilityLabel={t('editor.colour.hue')} style={styles.slider} />
-        <SaturationSlider
-          accessibilityLabel={t('editor.colour.saturation')}
-          style={styles.slider}
-        />
-        <BrightnessSlider
-          accessibilityLabel={t('editor.colour.brightness')}
-          style={styles.slider}
-        />
-      </ColorPicker>
+    <View style={styles.stack}>
+      <ColourSpectrum colour={colour} onChange={onChange} />
       <View style={styles.row}>
         <View style={[styles.preview, { backgroundColor: colour }]} />
         <View style={styles.field}>
@@ -74,13 +49,12 @@ export function CustomColourPicker({ colour, onChange }: CustomColourPickerProps
           />
         </View>
       </View>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: SPACING.md },
-  slider: { borderRadius: RADIUS.button },
+  stack: { gap: SPACING.md, marginTop: SPACING.sm },
   row: { flexDirection: 'row', gap: SPACING.md },
   preview: { width: PREVIEW_SIZE, height: PREVIEW_SIZE, borderRadius: RADIUS.input },
   field: { flex: 1 },

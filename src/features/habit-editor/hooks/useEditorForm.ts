@@ -1,6 +1,12 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { isEqual } from 'es-toolkit';
-import { type FieldErrors, useForm, type UseFormHandleSubmit, useWatch } from 'react-hook-form';
+import {
+  type FieldErrors,
+  type ResolverResult,
+  set,
+  useForm,
+  type UseFormHandleSubmit,
+  useWatch,
+} from 'react-hook-form';
 
 import type { HabitDraft } from '../../../domain/records';
 import { editorSchema, type EditorValues, normalizeDraft } from '../editorForm';
@@ -37,10 +43,19 @@ function normalizeValues(values: EditorValues): EditorValues {
   return { ...values, draft: normalizeDraft(values.draft) };
 }
 
+/** Returns the parsed values, or an error at the path of each of the schema's issues. */
+function validateValues(values: EditorValues): ResolverResult<EditorValues> {
+  const result = editorSchema.safeParse(values);
+  if (result.success) return { values: result.data, errors: {} };
+  const errors: FieldErrors<EditorValues> = {};
+  for (const { path, code } of result.error.issues) set(errors, path.join('.'), { type: code });
+  return { values: {}, errors };
+}
+
 export function useEditorForm(initialValues: EditorValues): EditorForm {
   const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm<EditorValues>({
     defaultValues: initialValues,
-    resolver: standardSchemaResolver(editorSchema),
+    resolver: validateValues,
   });
   const [draft, reminderTimes, applyToPastDays] = useWatch({
     control,
