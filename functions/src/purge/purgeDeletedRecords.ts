@@ -9,19 +9,19 @@ import {
 
 import { MILLISECONDS_PER_DAY } from '../../../src/domain/calendar';
 import type { PurgeTombstone } from '../../../src/domain/cloudContract';
-import { COLLECTION_NAMES } from '../../../src/domain/records';
+import { COLLECTION_NAMES, DELETION_RETENTION_DAYS } from '../../../src/domain/records';
 import type { ServerDependencies } from '../serverDependencies';
 
-const RETENTION_MILLISECONDS = 30 * MILLISECONDS_PER_DAY;
+const RETENTION_MILLISECONDS = DELETION_RETENTION_DAYS * MILLISECONDS_PER_DAY;
 const DEFAULT_PAGE_SIZE = 300;
 /** `users/{uid}/pendingPurges/{habitId}` exists from a habit's purge until its records are gone. */
 const PENDING_PURGES = 'pendingPurges';
 const CHILD_COLLECTION_NAMES = COLLECTION_NAMES.filter((name) => name !== 'habits');
 
 /**
- * Replaces each habit deleted over 30 days ago with a tombstone, then deletes its entries, notes
- * and reminders. The tombstone comes first because the rules refuse to restore it: no habit is
- * ever restored with part of its history. The next run continues after a failure.
+ * Replaces each habit deleted over `DELETION_RETENTION_DAYS` ago with a tombstone, then deletes its
+ * entries, notes and reminders. The tombstone comes first because the rules refuse to restore it: no
+ * habit is ever restored with part of its history. The next run continues after a failure.
  */
 export async function purgeDeletedRecords(
   { firestore, getNow }: Pick<ServerDependencies, 'firestore' | 'getNow'>,

@@ -53,7 +53,7 @@ export function createAppStoreVerifier(
       ),
   );
 
-  async function verifyWith(verifier: SignedDataVerifier, proof: AppStoreProof) {
+  async function verifyProof(verifier: SignedDataVerifier, proof: AppStoreProof) {
     if (proof.kind === 'appStoreInstall') {
       const install = await verifier.verifyAndDecodeAppTransaction(proof.signedAppTransaction);
       return evaluateInstall(install, settings.firstProBuildNumber);
@@ -70,7 +70,7 @@ export function createAppStoreVerifier(
     const failures: string[] = [];
     for (const verifier of verifiers) {
       try {
-        return await verifyWith(verifier, proof);
+        return await verifyProof(verifier, proof);
       } catch (error) {
         if (!(error instanceof VerificationException)) throw error;
         if (error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE) {

@@ -1,4 +1,5 @@
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
+import { memoize } from 'es-toolkit';
 import { OAuth2Client } from 'google-auth-library';
 
 import { FIRST_PRO_BUILD_NUMBER } from '../../../src/domain/entitlement';
@@ -17,7 +18,7 @@ const PLAY_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
  * its certificate cache, so a wrong setting of one provider does not affect the others.
  */
 export function createVerifiers(): Verifiers {
-  const getAppStoreVerifier = createLazyGetter(() =>
+  const getAppStoreVerifier = memoize(() =>
     createAppStoreVerifier({
       rootCertificates: settings.getAppleRootCertificates(),
       bundleId: settings.getAppleBundleId(),
@@ -26,7 +27,7 @@ export function createVerifiers(): Verifiers {
       enableOnlineChecks: true,
     }),
   );
-  const getPlayVerifier = createLazyGetter(() =>
+  const getPlayVerifier = memoize(() =>
     createPlayVerifier({
       packageName: settings.getAndroidPackageName(),
       publisher: androidpublisher({
@@ -37,7 +38,7 @@ export function createVerifiers(): Verifiers {
       getNow: Date.now,
     }),
   );
-  const getCloudKitVerifier = createLazyGetter(() =>
+  const getCloudKitVerifier = memoize(() =>
     createCloudKitVerifier({
       origin: 'https://api.apple-cloudkit.com',
       containerId: settings.getCloudKitContainerId(),
@@ -46,7 +47,7 @@ export function createVerifiers(): Verifiers {
       timeoutMilliseconds: REQUEST_TIMEOUT_MILLISECONDS,
     }),
   );
-  const getGoogleVerifier = createLazyGetter(() =>
+  const getGoogleVerifier = memoize(() =>
     createGoogleVerifier({
       webClientId: settings.getGoogleWebClientId(),
       client: new OAuth2Client({ transporterOptions: { timeout: REQUEST_TIMEOUT_MILLISECONDS } }),
@@ -64,9 +65,4 @@ export function createVerifiers(): Verifiers {
         : getAppStoreVerifier()(proof);
     },
   };
-}
-
-function createLazyGetter<Value>(createValue: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= createValue());
 }
