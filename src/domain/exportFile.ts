@@ -1,8 +1,8 @@
 import { colord } from 'colord';
-import { clamp, isPlainObject, uniq } from 'es-toolkit';
+import { isPlainObject, uniq } from 'es-toolkit';
 import * as z from 'zod/mini';
 
-import { toLocalDate } from './calendar';
+import { MAX_DATE, toLocalDate } from './calendar';
 import { toWallTime } from './localTime';
 import {
   type CollectionName,
@@ -21,6 +21,8 @@ export const EXPORT_FORMAT_VERSION = 1;
 export const UNUSED_PER_WEEK = 3;
 
 const HEX_COLOUR_PATTERN = /^#?([0-9a-f]{3}|[0-9a-f]{6})$/i;
+
+const MAX_UPDATED_AT = `${MAX_DATE}T00:00:00.000Z`;
 
 type Fields = Record<string, unknown>;
 
@@ -43,6 +45,15 @@ function normalizeList(list: unknown, normalize: (fields: Fields) => Fields): un
   return Array.isArray(list) ? list.map((item) => normalizeObject(item, normalize)) : (list ?? []);
 }
 
+/** Caps `updatedAt`: an edit must exceed it, and no timestamp is later than the year 9999. */
+function normalizeUpdatedAt(value: unknown): unknown {
+  const updatedAt = normalizeTimestamp(value);
+  const exceedsMaximum = typeof updatedAt === 'string' && updatedAt > MAX_UPDATED_AT;
+  return exceedsMaximum && timestampSchema.safeParse(updatedAt).success
+    ? MAX_UPDATED_AT
+    : updatedAt;
+}
+
 /** A field that the goal or schedule type does not use may hold anything. */
 function normalizeGoal(goal: Fields): Fields {
   const { goalType, scheduleType, target, perWeek } = goal;
@@ -63,10 +74,12 @@ function normalizeColour(colour: unknown): unknown {
   return digits === undefined ? colour : colord(`#${digits}`).toHex();
 }
 
+/** A `rescueTarget` of 0 means none. Raising it to 1 would turn rescue on for a once-a-day habit. */
 function normalizeRescueTarget({ rescueTarget, target }: Fields): unknown {
+  if (!rescueTarget) return null;
   return typeof rescueTarget === 'number' && typeof target === 'number'
-    ? clamp(rescueTarget, 1, target)
-    : (rescueTarget ?? null);
+    ? Math.min(rescueTarget, target)
+    : rescueTarget;
 }
 
 function normalizeHabit(habit: Fields, timeZone: string): Fields {
@@ -85,7 +98,7 @@ function normalizeHabit(habit: Fields, timeZone: string): Fields {
     pauses: normalizeList(habit.pauses, (pause) => ({ endDate: null, ...pause })),
     goalHistory: normalizeList(habit.goalHistory, normalizeGoal),
     createdAt,
-    updatedAt: normalizeTimestamp(habit.updatedAt),
+    updatedAt: normalizeUpdatedAt(habit.updatedAt),
     deletedAt: normalizeTimestamp(habit.deletedAt ?? null),
   };
 }
@@ -121,15 +134,15 @@ export function createFileRecordSchemas({ exportedAt, timeZone }: FileContext): 
       ...entry,
       rescued: entry.rescued ?? false,
       skipped: entry.skipped ?? false,
-      updatedAt: normalizeTimestamp(entry.updatedAt),
+      updatedAt: normalizeUpdatedAt(entry.updatedAt),
     })),
     notes: withNormalization(noteSchema, (note) => ({
       ...note,
-      updatedAt: normalizeTimestamp(note.updatedAt),
+      updatedAt: normalizeUpdatedAt(note.updatedAt),
     })),
     reminders: withNormalization(reminderSchema, (reminder) => ({
       ...reminder,
-      updatedAt: normalizeTimestamp(reminder.updatedAt ?? exportedAt),
+      updatedAt: normalizeUpdatedAt(reminder.updatedAt ?? exportedAt),
       deletedAt: normalizeTimestamp(reminder.deletedAt ?? null),
     })),
   };

@@ -113,6 +113,7 @@ export const backup = {
     damagedZip: 'The zip is damaged or cut short. Try exporting it again.',
     unknownZip:
       'The zip has no Habits.csv from Loop. If it is a spreadsheet, save it as “CSV UTF-8”.',
+    unzippedLoopFile: 'It is only one part of a Loop export. Choose the whole zip instead.',
     unknownTable: 'It is not a backup, and no row names a “date” and a “habit” column.',
     missingColumn: 'The header has no “{{field}}” column.',
     unclosedQuote: 'A quotation mark is not closed, or has text after it.',
@@ -125,6 +126,8 @@ export const backup = {
     invalidNumber: '“{{value}}” in “{{field}}” is not a valid amount.',
     ambiguousDate:
       '“{{value}}” in “{{field}}” could have the day or the month first, and no other date in the file tells which.',
+    ambiguousYear:
+      '“{{value}}” in “{{field}}” could have the year first or last. Write dates like 2027-01-31.',
     ambiguousNumber:
       '“{{value}}” in “{{field}}” could be thousands or a decimal. Write it without a thousands separator, or with two decimals.',
   },
@@ -133,6 +136,8 @@ export const backup = {
     unitShortened: 'The unit is shortened.',
     descriptionOmitted: 'Its description is left out.',
     historyMissing: 'The zip has no history for this habit.',
+    pastScheduleReplaced:
+      'It changed between a daily and a weekly goal. Past days follow its latest schedule.',
     minutesGoal: 'It becomes a goal in minutes.',
     assumedOnceADay: 'The file has no target, so it is once a day.',
     assumedCount: 'The file has no target, so it is a count with a target of 1.',

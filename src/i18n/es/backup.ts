@@ -120,6 +120,7 @@ export const backup: Translated<typeof english> = {
     damagedZip: 'El zip está dañado o incompleto. Prueba a exportarlo de nuevo.',
     unknownZip:
       'El zip no contiene el Habits.csv de Loop. Si es una hoja de cálculo, guárdala como «CSV UTF-8».',
+    unzippedLoopFile: 'Es solo una parte de una exportación de Loop. Elige el zip completo.',
     unknownTable:
       'No es una copia de seguridad, y ninguna fila nombra las columnas «fecha» y «hábito».',
     missingColumn: 'El encabezado no tiene la columna «{{field}}».',
@@ -133,6 +134,8 @@ export const backup: Translated<typeof english> = {
     invalidNumber: '«{{value}}» en «{{field}}» no es una cantidad válida.',
     ambiguousDate:
       '«{{value}}» en «{{field}}» puede llevar primero el día o el mes, y ninguna otra fecha del archivo lo aclara.',
+    ambiguousYear:
+      '«{{value}}» en «{{field}}» puede llevar el año al principio o al final. Escribe las fechas como 2027-01-31.',
     ambiguousNumber:
       '«{{value}}» en «{{field}}» puede indicar miles o decimales. Escríbelo sin separador de miles o con dos decimales.',
   },
@@ -141,6 +144,8 @@ export const backup: Translated<typeof english> = {
     unitShortened: 'La unidad se acorta.',
     descriptionOmitted: 'Su descripción no se importa.',
     historyMissing: 'El zip no contiene el historial de este hábito.',
+    pastScheduleReplaced:
+      'Cambió entre una meta diaria y una semanal. Los días anteriores siguen su última frecuencia.',
     minutesGoal: 'Pasa a ser una meta en minutos.',
     assumedOnceADay: 'El archivo no indica una meta, así que es una vez al día.',
     assumedCount: 'El archivo no indica una meta, así que es una cantidad con meta de 1.',

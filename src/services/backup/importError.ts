@@ -25,6 +25,7 @@ export type ImportProblem =
         | 'unknownJson'
         | 'damagedZip'
         | 'unknownZip'
+        | 'unzippedLoopFile'
         | 'unknownTable';
     }
   | { type: 'unknownFormatVersion'; value: string }
@@ -33,7 +34,13 @@ export type ImportProblem =
   | { type: 'invalidRecord'; location: RecordLocation }
   | { type: 'missingField'; field: string; location?: LineLocation | RecordLocation }
   | {
-      type: 'invalidField' | 'invalidDate' | 'invalidNumber' | 'ambiguousDate' | 'ambiguousNumber';
+      type:
+        | 'invalidField'
+        | 'invalidDate'
+        | 'invalidNumber'
+        | 'ambiguousDate'
+        | 'ambiguousYear'
+        | 'ambiguousNumber';
       field: string;
       value: string;
       location?: LineLocation | RecordLocation;

@@ -13,6 +13,7 @@ export type Adjustment =
         | 'unitShortened'
         | 'descriptionOmitted'
         | 'historyMissing'
+        | 'pastScheduleReplaced'
         | 'minutesGoal'
         | 'assumedOnceADay'
         | 'assumedCount'

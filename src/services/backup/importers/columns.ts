@@ -19,7 +19,9 @@ export function toKeyword(text: string): string {
 /** Returns the column of the first of `keywords` that `header` has. */
 export function findColumn(header: CsvRow, keywords: readonly string[]): Column | undefined {
   const headerKeywords = header.cells.map(toKeyword);
-  const index = keywords.map((keyword) => headerKeywords.indexOf(keyword)).find((at) => at >= 0);
+  const index = keywords
+    .map((keyword) => headerKeywords.indexOf(keyword))
+    .find((columnIndex) => columnIndex >= 0);
   return index === undefined ? undefined : { name: header.cells[index] ?? '', index };
 }
 

@@ -2,6 +2,7 @@ import { uniq, uniqBy } from 'es-toolkit';
 
 import { type LocalDate, toDayIndex, toLocalDate } from '../../../domain/calendar';
 import { deriveId } from '../../../domain/derivedIds';
+import { isPerWeek } from '../../../domain/goals';
 import {
   createEmptyRecordSet,
   type Habit,
@@ -69,6 +70,9 @@ function convertHabit(
     [current, ...pastGoals].flatMap((converted) => converted.adjustments),
     (adjustment) => JSON.stringify(adjustment),
   );
+  if (pastGoals.some(({ goal }) => isPerWeek(goal) !== isPerWeek(current.goal))) {
+    adjustments.push({ type: 'pastScheduleReplaced' });
+  }
   if (measure.isMinutes) adjustments.push({ type: 'minutesGoal' });
   if (measure.factor !== 1) adjustments.push({ type: 'scaled', factor: measure.factor });
   if (countCharacters(name) > LIMITS.nameLength) adjustments.push({ type: 'nameShortened' });

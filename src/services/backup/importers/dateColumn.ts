@@ -21,6 +21,7 @@ const TIME_PATTERN = /(?:T|,? (?:at )?)\d{1,2}:\d\d.*$/;
 const YEAR_FIRST_PATTERN =
   /^(\d{4})[-/.年] ?(\d{1,2})[-/.月] ?(\d{1,2})[.日]?$|^(\d{4})(\d\d)(\d\d)$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d\d)\.?$/;
+const SHORT_DATE_PATTERN = /^(\d\d)[-/.] ?\d{1,2}[-/.] ?(\d{1,2})\.?$/;
 
 const MONTHS_BY_NAME = new Map(
   [enUS, es].flatMap(({ localize }) =>
@@ -31,12 +32,12 @@ const MONTHS_BY_NAME = new Map(
   ),
 );
 
-/** Returns the date part of `cell`. A time of day never moves the date that is written. */
-function stripTime(cell: string): string {
-  return cell.normalize('NFKC').replace(TIME_PATTERN, '');
+/** Returns `cell` without its time of day, which never moves the date; empty if it is too long. */
+function getDatePart(cell: string): string {
+  return cell.length > MAX_DATE_LENGTH ? '' : cell.normalize('NFKC').replace(TIME_PATTERN, '');
 }
 
-function toDate(yearText = '', month: unknown = '', day: unknown = ''): LocalDate | null {
+function toDate(yearText = '', month: string | number = '', day = ''): LocalDate | null {
   const century = Number(yearText) <= LAST_TWO_DIGIT_YEAR_OF_2000S ? '20' : '19';
   const year = yearText.length === 2 ? century + yearText : yearText;
   const date = [year, month, day].map((part) => String(part).padStart(2, '0')).join('-');
@@ -55,8 +56,7 @@ function parseNamedMonthDate(text: string): LocalDate | null {
 
 /** Returns each date that `cell` can mean, by the order of its day and month. */
 function parseDateCell(cell: string): Record<DateOrder, LocalDate | null> {
-  if (cell.length > MAX_DATE_LENGTH) return { dayFirst: null, monthFirst: null };
-  const text = stripTime(cell);
+  const text = getDatePart(cell);
   const [, first, second, year] = YEAR_LAST_PATTERN.exec(text) ?? [];
   if (year !== undefined) {
     return { dayFirst: toDate(year, second, first), monthFirst: toDate(year, first, second) };
@@ -68,6 +68,22 @@ function parseDateCell(cell: string): Record<DateOrder, LocalDate | null> {
   else if (serial) date = toLocalDate(SERIAL_EPOCH_DAY + Number(serial));
   else date = parseNamedMonthDate(text);
   return { dayFirst: date, monthFirst: date };
+}
+
+/**
+ * Returns whether `cells` may be written YY-MM-DD, which would also read as DD-MM-YY. The sign is a
+ * last number that takes more values than the first: a history has fewer years than days.
+ */
+function mayStartWithYear(cells: Iterable<string>): boolean {
+  const firstNumbers = new Set<string>();
+  const lastNumbers = new Set<string>();
+  for (const cell of cells) {
+    const [, first, last] = SHORT_DATE_PATTERN.exec(getDatePart(cell)) ?? [];
+    if (first === undefined || last === undefined) return false;
+    firstNumbers.add(first);
+    lastNumbers.add(last);
+  }
+  return lastNumbers.size > firstNumbers.size;
 }
 
 interface DateColumnOptions {
@@ -85,13 +101,18 @@ export async function createDateReader(
   { column, defaultOrder }: DateColumnOptions,
   context: ImportContext,
 ): Promise<(row: CsvRow) => LocalDate> {
-  const parseCell = memoize(parseDateCell);
+  const datesByCell = new Map<string, ReturnType<typeof parseDateCell>>();
+  const parseCell = memoize(parseDateCell, { cache: datesByCell });
   let revealedOrder: DateOrder | undefined;
   await visitInChunks(rows, context.yieldToUi, (row) => {
     const { dayFirst, monthFirst } = parseCell(getCell(row, column));
     if (dayFirst && !monthFirst) revealedOrder ??= 'dayFirst';
     if (monthFirst && !dayFirst) revealedOrder ??= 'monthFirst';
   });
+  const [firstRow] = rows;
+  if (firstRow && mayStartWithYear(datesByCell.keys())) {
+    throw createCellError('ambiguousYear', firstRow, column);
+  }
   const order = revealedOrder ?? context.dateOrder ?? defaultOrder;
 
   return (row) => {

@@ -56,10 +56,12 @@ function toDateNear(instant: number, completions: Completion[], timeZone: string
 }
 
 function toGoal(interval: Interval): SourceGoal {
+  const periodTarget = interval.requiredNumberOfCompletions || null;
   return {
     type: 'frequency',
-    dailyTarget: interval.requiredNumberOfCompletionsPerDay || null,
-    times: interval.requiredNumberOfCompletions || 1,
+    dailyTarget:
+      interval.requiredNumberOfCompletionsPerDay || (interval.type === 'day' ? periodTarget : null),
+    times: periodTarget ?? 1,
     dayCount: PERIOD_DAY_COUNTS[interval.type],
   };
 }

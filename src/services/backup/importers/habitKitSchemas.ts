@@ -1,13 +1,15 @@
 import * as z from 'zod/mini';
 
 import { timestampSchema } from '../../../domain/records';
+import { replaceLoneSurrogates } from '../../../domain/text';
 import { normalizeTimestamp } from '../../../domain/timestamps';
 
 const MINUTES_PER_DAY = 1440;
 const INSTANT_ERROR = 'expected a datetime from 1901 to 2198';
 
-const idSchema = z.pipe(z.union([z.string(), z.number()], 'expected an id'), z.transform(String));
-const textSchema = z.nullish(z.string('expected text').check(z.trim()));
+const stringSchema = z.string('expected text').check(z.trim(), z.overwrite(replaceLoneSurrogates));
+const idSchema = z.pipe(z.union([stringSchema, z.number()], 'expected an id'), z.transform(String));
+const textSchema = z.nullish(stringSchema);
 const flagSchema = z.nullish(z.boolean('expected true or false'));
 const listSchema = z.array(z.unknown(), 'expected a list');
 
@@ -42,7 +44,7 @@ export const habitKitFileSchema = z.object({
 
 export const habitKitHabitSchema = z.object({
   id: idSchema,
-  name: z.string('expected text').check(z.trim(), z.minLength(1, 'expected text')),
+  name: stringSchema.check(z.minLength(1, 'expected text')),
   description: textSchema,
   color: textSchema,
   unit: textSchema,

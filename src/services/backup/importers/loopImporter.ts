@@ -22,6 +22,12 @@ const MEMBER_PATTERN = /(?:^|\/)(?:Habits\.csv|(\d{3,})(?: [^/]*)?\/Checkmarks\.
 
 const FIRST_CELL_LENGTH = 40;
 
+/** Loop writes commas, and a spreadsheet may change them. No first cell contains a delimiter. */
+function findDelimiter(text: string): string {
+  const characters = [...text.slice(0, FIRST_CELL_LENGTH)];
+  return characters.find((character) => DELIMITERS.includes(character)) ?? ',';
+}
+
 function findHabitColumns(header: CsvRow) {
   function getColumn(field: string, ...otherNames: string[]): Column {
     const column = findColumn(header, [field, ...otherNames].map(toKeyword));
@@ -85,12 +91,8 @@ export async function importLoop(bytes: Uint8Array, context: ImportContext): Pro
   const members = await readZipMembers(bytes, MEMBER_PATTERN, context);
   let rowCount = 0;
   async function readMember([member, content]: [string, Uint8Array]) {
-    const text = await decodeText(content, context);
-    // No first cell contains a delimiter. Loop writes commas, and a spreadsheet may change them.
-    const delimiter =
-      [...text.slice(0, FIRST_CELL_LENGTH)].find((character) => DELIMITERS.includes(character)) ??
-      ',';
-    const rows = await readCsvRows(text, { delimiter, member }, context);
+    const text = decodeText(content);
+    const rows = await readCsvRows(text, { delimiter: findDelimiter(text), member }, context);
     rowCount += rows.length;
     checkRecordCount(rowCount, context.limits);
     return rows;

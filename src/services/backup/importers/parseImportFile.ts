@@ -36,7 +36,7 @@ function importJson(json: object, context: ImportContext): Promise<ImportedFile>
 
 async function importByContent(bytes: Uint8Array, context: ImportContext): Promise<ImportedFile> {
   if (isZip(bytes)) return importLoop(bytes, context);
-  const text = await decodeText(bytes, context);
+  const text = decodeText(bytes);
   const start = text.trimStart().slice(0, START_LENGTH);
   if (start === '') throw new ImportError({ type: 'emptyFile' });
   return JSON_START_PATTERN.test(start)

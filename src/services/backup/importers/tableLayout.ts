@@ -27,6 +27,9 @@ const KEYWORDS = {
   description: ['habitdescription'],
 } as const;
 
+/** Header names that only Loop's Habits.csv has. */
+const LOOP_KEYWORDS = ['frequencynumerator', 'numrepetitions'];
+
 /** Where a table keeps what, and which app wrote it. */
 export interface TableLayout {
   source: Extract<ImportSource, 'habitBull' | 'streaks' | 'table'>;
@@ -67,6 +70,9 @@ export function findTableLayout(text: string): TableLayout {
   for (const { row, delimiter } of candidates) {
     const layout = readLayout(row, delimiter);
     if (layout !== undefined) return layout;
+  }
+  if (candidates.some(({ row }) => findColumn(row, LOOP_KEYWORDS))) {
+    throw new ImportError({ type: 'unzippedLoopFile' });
   }
   for (const { row } of candidates) {
     const hasDate = findColumn(row, KEYWORDS.date) !== undefined;

@@ -23,9 +23,12 @@ function mapKeywords(keywords: string[], value: RowValue): [string, RowValue][] 
 }
 
 const VALUES_BY_WORD = new Map([
-  ...mapKeywords(['yes', 'y', 'true', 'done', 'completed', 'si', 'verdadero', 'hecho'], DONE),
+  // A spreadsheet saves a checkbox in its own language.
+  ...mapKeywords(['true', 'verdadero', 'wahr', 'vrai', 'vero', 'verdadeiro', 'waar'], DONE),
+  ...mapKeywords(['false', 'falso', 'falsch', 'faux', 'onwaar'], NOT_DONE),
+  ...mapKeywords(['yes', 'y', 'done', 'completed', 'si', 'hecho'], DONE),
   ...mapKeywords(['x', '✓', '✔', '✔️', '✅'], DONE),
-  ...mapKeywords(['no', 'n', 'false', 'missed', 'falso', '✗', '❌'], NOT_DONE),
+  ...mapKeywords(['no', 'n', 'missed', '✗', '❌'], NOT_DONE),
   ...mapKeywords([SKIPPED_CELL, 'skip'], SKIPPED),
 ]);
 

@@ -7,6 +7,7 @@ import {
   buildReminder,
   TODAY,
 } from '../../../../../test/support/builders';
+import { COLLECTION_NAMES, getNextUpdatedAt, timestampSchema } from '../../../../domain/records';
 import { buildExportFile, getProblem, parseFile, parseHabit } from '../../__tests__/importFixtures';
 
 const habit = buildHabit();
@@ -129,4 +130,21 @@ test('a list item that is not a record is refused', async () => {
     type: 'invalidRecord',
     location: { list: 'habits', number: 1 },
   });
+});
+
+test('a rescueTarget of 0 leaves rescue off', async () => {
+  expect((await parseHabit(buildHabitFile({ rescueTarget: 0 }))).rescueTarget).toBeNull();
+});
+
+test.each(COLLECTION_NAMES)('%s stamped in the year 9999 can still be edited', async (name) => {
+  const recordsByName = {
+    habits: habit,
+    entries: buildEntry(habit, TODAY),
+    notes: buildNote(habit, TODAY, 'Text'),
+    reminders: buildReminder(habit, '08:00'),
+  };
+  const record = { ...recordsByName[name], updatedAt: '9999-12-31T23:59:59.999Z' };
+  const { records } = await parseFile(buildExportFile({ [name]: [record] }));
+  const editedAt = getNextUpdatedAt(habit.updatedAt, records[name][0].updatedAt);
+  expect(timestampSchema.safeParse(editedAt).success).toBe(true);
 });

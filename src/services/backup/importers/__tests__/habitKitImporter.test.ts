@@ -112,6 +112,29 @@ test.each([
   });
 });
 
+test('a change between a daily and a weekly goal is reported', async () => {
+  const changedAt = '2025-07-01T10:00:00Z';
+  const intervals = [
+    buildInterval({ endDate: changedAt }),
+    buildInterval({ startDate: changedAt, type: 'week', requiredNumberOfCompletions: 3 }),
+  ];
+  expect((await parseHabit(buildFile({ intervals }))).adjustments).toEqual([
+    { type: 'pastScheduleReplaced' },
+  ]);
+});
+
+test("a daily interval without a per-day count takes the period's count as its target", async () => {
+  const intervals = [
+    buildInterval({ requiredNumberOfCompletions: 8, requiredNumberOfCompletionsPerDay: null }),
+  ];
+  expect((await parseHabit(buildFile({ intervals }))).target).toBe(8);
+});
+
+test('a lone surrogate in a name is replaced', async () => {
+  const habits = [{ ...habit, name: 'Run \uD83C' }];
+  expect((await parseHabit(buildFile({ habits }))).name).toBe('Run \uFFFD');
+});
+
 test('the first five reminders are kept, and the rest reported', async () => {
   const file = buildFile({
     reminders: range(6).map((hour) => ({ habitId: 'a', hour, minute: 5 })),

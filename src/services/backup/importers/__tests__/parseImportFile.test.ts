@@ -8,6 +8,7 @@ import {
   buildLoopZip,
   buildZip,
   getProblem,
+  LOOP_HEADER,
   parseFile,
   toBytes,
 } from '../../__tests__/importFixtures';
@@ -31,6 +32,7 @@ test.each([
   ['unknownJson', { tasks: [] }],
   ['damagedZip', loopZip.subarray(0, loopZip.length - 30)],
   ['unknownZip', buildZip({ 'xl/workbook.xml': '<workbook/>' })],
+  ['unzippedLoopFile', `${LOOP_HEADER}\n001,Run,YES_NO,,,1,1,#1976D2,,,,false`],
   ['unknownTable', 'Dear diary'],
   ['unknownEncoding', Buffer.from('date,habit\n2027-01-13,Café', 'latin1')],
 ])('a bad file is refused as %s', async (type, content) => {

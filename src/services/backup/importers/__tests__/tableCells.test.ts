@@ -66,6 +66,20 @@ test("the user's answer settles the order", async () => {
   ]);
 });
 
+test('dates that may start with a two-digit year are not guessed', async () => {
+  expect(await getProblem(buildDateTable('26-01-12', '26-01-13'))).toMatchObject({
+    type: 'ambiguousYear',
+    value: '26-01-12',
+  });
+});
+
+test('dates that end with a two-digit year may span two years', async () => {
+  expect(await parseDates(buildDateTable('31.12.26', '01.01.27'))).toEqual([
+    '2026-12-31',
+    '2027-01-01',
+  ]);
+});
+
 test('dates in both orders are refused', async () => {
   expect(await getProblem(buildDateTable('13/01/2027', '01/14/2027'))).toMatchObject({
     value: '01/14/2027',
@@ -83,6 +97,17 @@ test.each([
 ])('%s is rounded down to %d', async (text, value) => {
   expect(await parseValues(buildValueTable(text))).toEqual([value]);
 });
+
+test.each([
+  ['TRUE', 'FALSE'],
+  ['WAHR', 'FALSCH'],
+  ['VRAI', 'FAUX'],
+])(
+  'a checkbox saved as %s is a check-in, and one saved as %s is not',
+  async (checked, unchecked) => {
+    expect(await parseDates(buildValueTable(checked, unchecked))).toEqual(['2027-01-10']);
+  },
+);
 
 test('another number reveals the decimal mark', async () => {
   expect(await parseValues(buildValueTable('1.234', '2,5'))).toEqual([1234, 2]);
