@@ -16,7 +16,7 @@ import { type CsvRow, readCsvRows } from './csvRows';
 import { createDateReader } from './dateColumn';
 import { addSourceDay, createSourceHabit, type SourceHabit } from './sourceHabit';
 import { findTableLayout, type TableLayout } from './tableLayout';
-import { createValueReader } from './tableValues';
+import { createValueReader, type ValueReader } from './tableValues';
 
 const HABIT_BULL_DATE_PATTERN = /^([1-9]\d?\/[1-9]\d?\/\d{4}|\d{4}-\d\d-\d\d)$/;
 
@@ -34,6 +34,12 @@ function checkCellCount({ cells, line }: CsvRow, header: CsvRow): void {
   }
 }
 
+/** A column of checkboxes or formulas also fills the unused rows of a sheet, with FALSE or 0. */
+function isUnusedRow(row: CsvRow, { columns }: TableLayout, readValue: ValueReader): boolean {
+  const hasOnlyValue = row.cells.every((cell, index) => !cell || index === columns.value?.index);
+  return hasOnlyValue && readValue(row).amount === 0;
+}
+
 function listIgnoredColumns({ source, header, columns }: TableLayout): Adjustment[] {
   const usedIndexes = Object.values(columns).map((column) => column?.index);
   const names = header.cells.filter((name, index) => name !== '' && !usedIndexes.includes(index));
@@ -48,10 +54,11 @@ export async function importTable(text: string, context: ImportContext): Promise
   const layout = findTableLayout(text);
   const { source, delimiter, header, columns } = layout;
   const allRows = await readCsvRows(text, { delimiter }, context);
-  const rows = allRows.filter((row) => row.line > header.line);
+  const bodyRows = allRows.filter((row) => row.line > header.line);
+  const readValue = await createValueReader(bodyRows, layout, context);
+  const rows = bodyRows.filter((row) => !isUnusedRow(row, layout, readValue));
   const dateOptions = { column: columns.date, defaultOrder: getDefaultDateOrder(rows, layout) };
   const readDate = await createDateReader(rows, dateOptions, context);
-  const readValue = await createValueReader(rows, layout, context);
   const getNameKey = memoize(toNameKey);
 
   const habitsByKey = new Map<string, SourceHabit>();

@@ -22,12 +22,14 @@ function mapKeywords(keywords: string[], value: RowValue): [string, RowValue][] 
   return keywords.map((keyword) => [keyword, value]);
 }
 
+const CHECK_MARKS = ['✓', '✔', '✔️', '✅'];
+
 const VALUES_BY_WORD = new Map([
   // A spreadsheet saves a checkbox in its own language.
   ...mapKeywords(['true', 'verdadero', 'wahr', 'vrai', 'vero', 'verdadeiro', 'waar'], DONE),
   ...mapKeywords(['false', 'falso', 'falsch', 'faux', 'onwaar'], NOT_DONE),
   ...mapKeywords(['yes', 'y', 'done', 'completed', 'si', 'hecho'], DONE),
-  ...mapKeywords(['x', '✓', '✔', '✔️', '✅'], DONE),
+  ...mapKeywords(CHECK_MARKS, DONE),
   ...mapKeywords(['no', 'n', 'missed', '✗', '❌'], NOT_DONE),
   ...mapKeywords([SKIPPED_CELL, 'skip'], SKIPPED),
 ]);
@@ -39,7 +41,7 @@ const VALUES_BY_ENTRY_TYPE = new Map([
   ...mapKeywords(['skippedmanually', 'skippedauto'], SKIPPED),
 ]);
 
-type ValueReader = (row: CsvRow) => RowValue;
+export type ValueReader = (row: CsvRow) => RowValue;
 
 async function createValueColumnReader(
   rows: readonly CsvRow[],
@@ -50,7 +52,10 @@ async function createValueColumnReader(
   // The apps write commas between cells and points in numbers; a spreadsheet may change both.
   const defaultMark = source !== 'table' && delimiter === ',' ? 'point' : undefined;
   const readNumber = await createNumberReader(rows, { column, defaultMark }, context);
-  const findWordValue = memoize((cell: string) => VALUES_BY_WORD.get(toKeyword(cell)));
+  // Alone, "x" marks a day as done. Beside check marks, it is their opposite.
+  const hasCheckMarks = rows.some((row) => CHECK_MARKS.includes(getCell(row, column)));
+  const valuesByWord = new Map(VALUES_BY_WORD).set('x', hasCheckMarks ? NOT_DONE : DONE);
+  const findWordValue = memoize((cell: string) => valuesByWord.get(toKeyword(cell)));
 
   return (row) => {
     const cell = getCell(row, column);

@@ -109,6 +109,14 @@ test.each([
   },
 );
 
+test('x is a check-in', async () => {
+  expect(await parseDates(buildValueTable('x', ''))).toEqual(['2027-01-10']);
+});
+
+test('x beside check marks is not a check-in', async () => {
+  expect(await parseDates(buildValueTable('X', '✓'))).toEqual(['2027-01-11']);
+});
+
 test('another number reveals the decimal mark', async () => {
   expect(await parseValues(buildValueTable('1.234', '2,5'))).toEqual([1234, 2]);
 });

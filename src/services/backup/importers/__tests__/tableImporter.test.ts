@@ -24,6 +24,7 @@ test.each([
   ['header case and spaces', TABLE.replace('date,habit', ' DATE ,Habit Name')],
   ['a Spanish header', TABLE.replace('date,habit,value,note', 'Fecha,Hábito,Valor,Nota')],
   ['empty rows', TABLE.replaceAll('\n', '\n,,,\n  \n')],
+  ['unchecked checkboxes in unused rows', `${TABLE},,FALSE,\n,,FALSE,\n`],
   ['a title above the header', `My habits; 2027\n\n${TABLE}`],
   ['a name in another case', TABLE.replace('13,Café', '13,CAFÉ')],
   ['a period after a name', TABLE.replace('13,Café', '13,Café.')],
@@ -90,15 +91,21 @@ test('a long name and note are shortened and reported', async () => {
   });
 });
 
-test('an unknown column and an empty value are reported', async () => {
-  expect((await parseFile('date,habit,value,Mood\n2027-01-13,Run,,fine')).adjustments).toEqual([
+test('an empty value is reported', async () => {
+  expect((await parseFile('date,habit,value\n2027-01-13,Run,')).adjustments).toEqual([
     { type: 'emptyValues', count: 1 },
+  ]);
+});
+
+test('an unknown column is reported', async () => {
+  expect((await parseFile('date,habit,Mood\n2027-01-13,Run,fine')).adjustments).toEqual([
     { type: 'columnsIgnored', columns: 'Mood' },
   ]);
 });
 
 test.each([
   ['date,value\n2027-01-13,1', { type: 'missingColumn', field: 'habit', location: { line: 1 } }],
+  ['date,habit,value\n,,TRUE', { type: 'missingField', field: 'date', location: { line: 2 } }],
   ['date,habit\n2027-01-13,', { type: 'missingField', field: 'habit', location: { line: 2 } }],
   ['date,habit,value\n2027-01-13,Run,2,5', { type: 'extraCells', location: { line: 2 } }],
   ['date,habit\n2027-01-12,"Run\n2027-01-13,Run', { type: 'unclosedQuote', location: { line: 2 } }],
