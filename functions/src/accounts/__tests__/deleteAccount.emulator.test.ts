@@ -46,20 +46,20 @@ async function listStoredData(uid: string) {
   ];
 }
 
-function deleteAs(auth: TestAuth) {
+function requestDeletion(auth: TestAuth) {
   return deleteAccount(dependencies, { auth, data: null });
 }
 
 async function interruptDeletion(auth: TestAuth) {
   jest.spyOn(firestore, 'recursiveDelete').mockRejectedValueOnce(new Error('Firestore failed.'));
-  await expect(deleteAs(auth)).rejects.toThrow('Firestore failed.');
+  await expect(requestDeletion(auth)).rejects.toThrow('Firestore failed.');
 }
 
 it('removes every document and the auth user', async () => {
   const auth = await createAccountWithData();
   expect(await listStoredData(auth.uid)).toHaveLength(9);
 
-  await deleteAs(auth);
+  await requestDeletion(auth);
 
   expect(await listStoredData(auth.uid)).toEqual([]);
 });
@@ -68,25 +68,25 @@ it('leaves other accounts alone', async () => {
   const other = await createAccountWithData();
   const storedData = await listStoredData(other.uid);
 
-  await deleteAs(await createAccountWithData());
+  await requestDeletion(await createAccountWithData());
 
   expect(await listStoredData(other.uid)).toEqual(storedData);
 });
 
 it('succeeds when repeated after a lost response', async () => {
   const auth = await createAccountWithData();
-  await deleteAs(auth);
-  await expect(deleteAs(auth)).resolves.toBeUndefined();
+  await requestDeletion(auth);
+  await expect(requestDeletion(auth)).resolves.toBeUndefined();
 });
 
 it('refuses an anonymous caller', async () => {
-  await expect(deleteAs(ANONYMOUS_AUTH)).rejects.toMatchObject({ reason: 'notLinked' });
+  await expect(requestDeletion(ANONYMOUS_AUTH)).rejects.toMatchObject({ reason: 'notLinked' });
 });
 
 describe('a session of the deleted account', () => {
   it('recreates nothing through verifyPurchase', async () => {
     const auth = await createAccountWithData();
-    await deleteAs(auth);
+    await requestDeletion(auth);
 
     await expect(verifyLifetime(auth)).rejects.toMatchObject(ACCOUNT_DELETED);
 
@@ -97,7 +97,7 @@ describe('a session of the deleted account', () => {
     const auth = await createAccountWithData();
     const { verifyStoreProof } = dependencies;
     jest.spyOn(dependencies, 'verifyStoreProof').mockImplementation(async (proof) => {
-      await deleteAs(auth);
+      await requestDeletion(auth);
       return verifyStoreProof(proof);
     });
 
@@ -109,11 +109,11 @@ describe('a session of the deleted account', () => {
   it('cannot delete the account that was linked afterwards', async () => {
     const accountName = randomUUID();
     const staleAuth = await createAccountWithData(accountName);
-    await deleteAs(staleAuth);
+    await requestDeletion(staleAuth);
     const { uid } = await createAccountWithData(accountName);
     const storedData = await listStoredData(uid);
 
-    await expect(deleteAs(staleAuth)).rejects.toMatchObject(ACCOUNT_DELETED);
+    await expect(requestDeletion(staleAuth)).rejects.toMatchObject(ACCOUNT_DELETED);
 
     expect(await listStoredData(uid)).toEqual(storedData);
   });
@@ -133,7 +133,7 @@ describe('an interrupted deletion', () => {
     const auth = await createAccountWithData();
     await interruptDeletion(auth);
 
-    await deleteAs(auth);
+    await requestDeletion(auth);
 
     expect(await listStoredData(auth.uid)).toEqual([]);
   });

@@ -7,7 +7,7 @@ import { linkCloudIdentity } from '../linkCloudIdentity';
 
 const { dependencies, linkAccount } = setUpTestServer();
 
-function linkWith(data: unknown) {
+function requestLink(data: unknown) {
   return linkCloudIdentity(dependencies, { auth: ANONYMOUS_AUTH, data });
 }
 
@@ -23,8 +23,8 @@ it('gives another identity another uid', async () => {
 
 it('gives the same subject at another provider another uid', async () => {
   const identityToken = createTestIdentityToken(randomUUID());
-  const iCloudAccount = await linkWith({ ...identityToken, provider: 'icloud' });
-  const googleAccount = await linkWith({ ...identityToken, provider: 'google' });
+  const iCloudAccount = await requestLink({ ...identityToken, provider: 'icloud' });
+  const googleAccount = await requestLink({ ...identityToken, provider: 'google' });
   expect(googleAccount.uid).not.toBe(iCloudAccount.uid);
 });
 
@@ -47,7 +47,7 @@ it.each([
   ['an empty token', { provider: 'icloud', token: '' }],
   ['an oversized token', createTestIdentityToken('a'.repeat(40_000))],
 ])('refuses a request with %s', async (_description, data) => {
-  await expect(linkWith(data)).rejects.toMatchObject({ reason: 'invalidRequest' });
+  await expect(requestLink(data)).rejects.toMatchObject({ reason: 'invalidRequest' });
 });
 
 it.each(['invalidToken', 'providerUnavailable'] as const)(
@@ -58,7 +58,9 @@ it.each(['invalidToken', 'providerUnavailable'] as const)(
       .mockRejectedValue(new CallableError(reason, 'Failed.'));
     const createCustomToken = jest.spyOn(dependencies.auth, 'createCustomToken');
 
-    await expect(linkWith(createTestIdentityToken(randomUUID()))).rejects.toMatchObject({ reason });
+    await expect(requestLink(createTestIdentityToken(randomUUID()))).rejects.toMatchObject({
+      reason,
+    });
 
     expect(createCustomToken).not.toHaveBeenCalled();
   },

@@ -35,7 +35,7 @@ function submitPurchase(
   );
 }
 
-async function linkAccountWith(...purchases: VerifiedPurchase[]) {
+async function createAccountWithPurchases(...purchases: VerifiedPurchase[]) {
   const auth = await linkAccount();
   for (const purchase of purchases) await submitPurchase(auth, purchase);
   return auth;
@@ -51,7 +51,7 @@ it('returns the entitlement with an ISO expiry', async () => {
 });
 
 it('stores the entitlement as the rules read it', async () => {
-  const auth = await linkAccountWith(buildPurchase(MONTHLY));
+  const auth = await createAccountWithPurchases(buildPurchase(MONTHLY));
   expect(await readDocument(`entitlements/${auth.uid}`)).toEqual({
     ...MONTHLY,
     expiresAt: Timestamp.fromMillis(NOW + DAY),
@@ -83,7 +83,7 @@ it.each([
 it.each(['invalidProof', 'providerUnavailable'] as const)(
   'keeps the stored entitlement if the verifier reports %s',
   async (reason) => {
-    const auth = await linkAccountWith(buildPurchase(MONTHLY));
+    const auth = await createAccountWithPurchases(buildPurchase(MONTHLY));
     jest
       .spyOn(dependencies, 'verifyStoreProof')
       .mockRejectedValue(new CallableError(reason, 'Failed.'));
@@ -102,20 +102,20 @@ describe('proofs of one purchase', () => {
     ['a refund', NO_GRANT],
   ])('%s ends the entitlement', async (_description, grant) => {
     const purchase = buildPurchase(MONTHLY);
-    const auth = await linkAccountWith(purchase, buildLaterState(purchase, grant));
+    const auth = await createAccountWithPurchases(purchase, buildLaterState(purchase, grant));
     expect(await readStatus(auth)).toBe('none');
   });
 
   it('an old proof does not undo a renewal', async () => {
     const purchase = buildPurchase(EXPIRED);
-    const auth = await linkAccountWith(buildLaterState(purchase, MONTHLY), purchase);
+    const auth = await createAccountWithPurchases(buildLaterState(purchase, MONTHLY), purchase);
     expect(await readStatus(auth)).toBe('pro');
   });
 
   it('an old proof does not undo a refund, also for another account', async () => {
     const purchase = buildPurchase(LIFETIME);
-    await linkAccountWith(buildLaterState(purchase, NO_GRANT));
-    expect(await readStatus(await linkAccountWith(purchase))).toBe('none');
+    await createAccountWithPurchases(buildLaterState(purchase, NO_GRANT));
+    expect(await readStatus(await createAccountWithPurchases(purchase))).toBe('none');
   });
 });
 
@@ -125,13 +125,13 @@ describe('several purchases', () => {
     ['an expired subscription', EXPIRED],
     ['a refund', NO_GRANT],
   ])('%s does not downgrade lifetime from another purchase', async (_description, grant) => {
-    const auth = await linkAccountWith(buildPurchase(LIFETIME), buildPurchase(grant));
+    const auth = await createAccountWithPurchases(buildPurchase(LIFETIME), buildPurchase(grant));
     expect(await readStatus(auth)).toBe('lifetime');
   });
 
   it('a refund of lifetime falls back to the running subscription', async () => {
     const lifetime = buildPurchase(LIFETIME);
-    const auth = await linkAccountWith(
+    const auth = await createAccountWithPurchases(
       buildPurchase(MONTHLY),
       lifetime,
       buildLaterState(lifetime, NO_GRANT),
@@ -143,15 +143,15 @@ describe('several purchases', () => {
 describe('a purchase that another account verifies', () => {
   it('moves to that account', async () => {
     const purchase = buildPurchase(LIFETIME);
-    const first = await linkAccountWith(purchase);
-    const second = await linkAccountWith(purchase);
+    const first = await createAccountWithPurchases(purchase);
+    const second = await createAccountWithPurchases(purchase);
     expect([await readStatus(first), await readStatus(second)]).toEqual(['none', 'lifetime']);
   });
 
   it('leaves the previous account its other purchases', async () => {
     const lifetime = buildPurchase(LIFETIME);
-    const first = await linkAccountWith(buildPurchase(MONTHLY), lifetime);
-    await linkAccountWith(lifetime);
+    const first = await createAccountWithPurchases(buildPurchase(MONTHLY), lifetime);
+    await createAccountWithPurchases(lifetime);
     expect(await readDocument(`entitlements/${first.uid}`)).toMatchObject({
       status: 'pro',
       accountGeneration: first.token.accountGeneration,
@@ -160,8 +160,8 @@ describe('a purchase that another account verifies', () => {
 
   it('revokes the purchase that it replaced', async () => {
     const replaced = buildPurchase(MONTHLY);
-    const first = await linkAccountWith(replaced);
-    await linkAccountWith({ ...buildPurchase(MONTHLY), replacedId: replaced.id });
+    const first = await createAccountWithPurchases(replaced);
+    await createAccountWithPurchases({ ...buildPurchase(MONTHLY), replacedId: replaced.id });
     expect(await readStatus(first)).toBe('none');
   });
 
