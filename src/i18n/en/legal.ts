@@ -61,11 +61,11 @@ export const legal = {
       },
       files: {
         title: 'Exports and backups',
-        body: 'An exported file holds your full history, notes included, and is not encrypted. It goes only where you send it.',
+        body: 'An exported file holds your full history, notes included, and is not encrypted. It goes only where you send it. Safety backups are copies that Yeartile makes by itself and keeps on your phone.',
       },
       deletion: {
         title: 'Deleting your data',
-        body: 'A deleted habit can be restored for 30 days. After that its contents are erased from your phone and the cloud, leaving only a marker that tells your other devices to remove it.\n\n“Delete cloud data”, below and under Sync in Settings, erases the whole synced copy and your identifier, with or without a plan. Until you do that, the copy is kept. Removing the app erases what is on your phone. Neither cancels a subscription.',
+        body: 'A deleted habit can be restored for 30 days. After that its contents are erased from your phone and the cloud, leaving only a marker that tells your other devices to remove it. A safety backup on your phone can still hold it until a newer one takes its place.\n\n“Delete cloud data”, below and under Sync in Settings, erases the whole synced copy and your identifier, with or without a plan. Until you do that, the copy is kept. Removing the app erases what is on your phone. Neither cancels a subscription.',
       },
       contact: {
         title: 'Contact',
@@ -73,5 +73,4 @@ export const legal = {
       },
     },
   },
-  accountName: { ios: 'iCloud account', android: 'Google account' },
 } as const;

@@ -64,11 +64,11 @@ export const legal: Translated<typeof english> = {
       },
       files: {
         title: 'Exportaciones y copias',
-        body: 'Un archivo exportado contiene todo tu historial, notas incluidas, y no está cifrado. Solo va adonde tú lo envíes.',
+        body: 'Un archivo exportado contiene todo tu historial, notas incluidas, y no está cifrado. Solo va adonde tú lo envíes. Las copias automáticas las hace Yeartile por sí solo y se quedan en tu teléfono.',
       },
       deletion: {
         title: 'Eliminar tus datos',
-        body: 'Un hábito eliminado se puede recuperar durante 30 días. Después, su contenido se borra del teléfono y de la nube, y solo queda una marca que indica a tus otros dispositivos que lo quiten.\n\n«Eliminar datos de la nube», aquí abajo y en Ajustes > Sincronización, borra toda la copia sincronizada y tu identificador, tengas plan o no. Hasta que lo hagas, la copia se conserva. Al desinstalar la app se borra lo que hay en el teléfono. Ninguna de las dos cosas cancela la suscripción.',
+        body: 'Un hábito eliminado se puede recuperar durante 30 días. Después, su contenido se borra del teléfono y de la nube, y solo queda una marca que indica a tus otros dispositivos que lo quiten. Una copia automática del teléfono puede conservarlo hasta que otra más reciente la sustituya.\n\n«Eliminar datos de la nube», aquí abajo y en Ajustes > Sincronización, borra toda la copia sincronizada y tu identificador, tengas plan o no. Hasta que lo hagas, la copia se conserva. Al desinstalar la app se borra lo que hay en el teléfono. Ninguna de las dos cosas cancela la suscripción.',
       },
       contact: {
         title: 'Contacto',
@@ -76,5 +76,4 @@ export const legal: Translated<typeof english> = {
       },
     },
   },
-  accountName: { ios: 'cuenta de iCloud', android: 'cuenta de Google' },
 };

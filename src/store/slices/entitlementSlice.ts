@@ -1,5 +1,5 @@
 import type { DayIndex } from '../../domain/calendar';
-import { type Entitlement, findPlan } from '../../domain/entitlement';
+import { type Entitlement, findPlan, isSubscriptionStatus } from '../../domain/entitlement';
 import { toWallTime } from '../../domain/localTime';
 import type { PurchaseResult } from '../../services/billing/billing';
 import type { EntitlementState } from '../../services/billing/entitlementService';
@@ -14,6 +14,8 @@ export interface EntitlementSlice extends EntitlementState {
   billingRequest: 'purchase' | 'restore' | null;
   /** The product of a purchase that awaits approval. */
   pendingProductId: string | null;
+  /** This launch started the trial, which only a first-time subscriber gets. */
+  hasJustStartedTrial: boolean;
   /** Confirms success in a message, since the gate closes the paywall. Null while a request runs. */
   purchaseProduct(productId: string): Promise<PurchaseOutcome | null>;
   /** Shows the result in a message. */
@@ -51,6 +53,11 @@ export function selectPlanSummary(state: AppState): PlanSummary {
   };
 }
 
+/** Also true for a Lifetime or grandfathered user whose earlier subscription still renews. */
+export function selectHasSubscription(state: AppState): boolean {
+  return isSubscriptionStatus(state.entitlement.status) || state.hasRenewingSubscription;
+}
+
 export const createEntitlementSlice: SliceCreator<EntitlementSlice> = (services, set, get) => {
   const { entitlement, sync, platform, clock, reportError } = services;
 
@@ -64,7 +71,7 @@ export const createEntitlementSlice: SliceCreator<EntitlementSlice> = (services,
 
   function confirmPurchase({ status }: Pick<Entitlement, 'status'>) {
     const key = status === 'trial' || status === 'lifetime' ? status : 'pro';
-    set({ pendingProductId: null });
+    set({ pendingProductId: null, hasJustStartedTrial: status === 'trial' });
     get().showMessage({ text: get().localization.t(`paywall.confirmation.${key}`) });
   }
 
@@ -104,6 +111,7 @@ export const createEntitlementSlice: SliceCreator<EntitlementSlice> = (services,
     ...readState(),
     billingRequest: null,
     pendingProductId: null,
+    hasJustStartedTrial: false,
     async purchaseProduct(productId) {
       if (get().billingRequest !== null) return null;
       set({ billingRequest: 'purchase' });

@@ -21,7 +21,7 @@ interface LegalDocumentProps {
 function LegalDocument({ name, icon, children }: LegalDocumentProps) {
   const { t } = useLocalization();
   const store = useStoreName();
-  const account = t(`legal.accountName.${useServices().platform}`);
+  const account = t(`sync.account.${useServices().platform}`);
   const sections: Record<string, { title: string; body: string }> = t(`legal.${name}.sections`, {
     returnObjects: true,
     store,

@@ -12,7 +12,7 @@ import { Screen, ScreenHeader } from '../../../shared/components/Screen';
 import { ListSection, Section } from '../../../shared/components/Section';
 import { Text } from '../../../shared/components/Text';
 import { useAppStore, useDerivedState } from '../../../store/AppContext';
-import { selectPlanSummary } from '../../../store/slices/entitlementSlice';
+import { selectHasSubscription, selectPlanSummary } from '../../../store/slices/entitlementSlice';
 import { SPACING, SWATCHES } from '../../../theme/tokens';
 import { Benefits } from '../components/Benefits';
 import { LegalLinks } from '../components/LegalLinks';
@@ -25,6 +25,7 @@ export function PlanScreen(): ReactElement {
   const { name, detail } = useDerivedState(selectPlanSummary);
   const status = useAppStore((state) => state.entitlement.status);
   const hasRenewingSubscription = useAppStore((state) => state.hasRenewingSubscription);
+  const hasSubscription = useAppStore(selectHasSubscription);
   const isRestoring = useAppStore((state) => state.billingRequest === 'restore');
   const manageSubscription = useAppStore((state) => state.manageSubscription);
   const restorePurchases = useAppStore((state) => state.restorePurchases);
@@ -49,7 +50,7 @@ export function PlanScreen(): ReactElement {
         />
       )}
       <ListSection>
-        {(isSubscriber || hasRenewingSubscription) && (
+        {hasSubscription && (
           <ListRow
             icon="credit-card-outline"
             iconColour={SWATCHES.violet}
@@ -63,7 +64,7 @@ export function PlanScreen(): ReactElement {
           iconColour={SWATCHES.sky}
           title={t('paywall.restore')}
           subtitle={t('paywall.plan.restoreHint')}
-          trailing={isRestoring && <ActivityIndicator size={18} />}
+          trailing={isRestoring && <ActivityIndicator size={18} aria-label={t('common.loading')} />}
           onPress={restorePurchases}
         />
       </ListSection>

@@ -68,6 +68,16 @@ test('shows the plan', async () => {
   expect(screen.getByText('Pro Lifetime Yours for good')).toBeOnTheScreen();
 });
 
+test.each(['lifetime', 'grandfathered'] as const)(
+  'offers a %s user no subscription to manage',
+  async (ownership) => {
+    await openSettings({ ownership });
+
+    expect(screen.getByText('Your plan')).toBeOnTheScreen();
+    expect(screen.queryByText('Manage subscription')).not.toBeOnTheScreen();
+  },
+);
+
 test('Restore shows its result', async () => {
   const { pressRow } = await openSettings();
 

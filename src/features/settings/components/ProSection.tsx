@@ -6,13 +6,14 @@ import { useLocalization } from '../../../i18n/LocalizationContext';
 import { ListRow } from '../../../shared/components/ListRow';
 import { ListSection } from '../../../shared/components/Section';
 import { useAppStore, useDerivedState } from '../../../store/AppContext';
-import { selectPlanSummary } from '../../../store/slices/entitlementSlice';
+import { selectHasSubscription, selectPlanSummary } from '../../../store/slices/entitlementSlice';
 import { SWATCHES } from '../../../theme/tokens';
 
 export function ProSection(): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const plan = useDerivedState(selectPlanSummary);
+  const hasSubscription = useAppStore(selectHasSubscription);
   const isRestoring = useAppStore((state) => state.billingRequest === 'restore');
   const restorePurchases = useAppStore((state) => state.restorePurchases);
   return (
@@ -20,7 +21,7 @@ export function ProSection(): ReactElement {
       <ListRow
         icon="star-outline"
         iconColour={SWATCHES.green}
-        title={t('paywall.plan.manage')}
+        title={t(hasSubscription ? 'paywall.plan.manage' : 'paywall.plan.title')}
         subtitle={`${plan.name}\n${plan.detail}`}
         onPress={() => navigation.navigate('Plan')}
       />

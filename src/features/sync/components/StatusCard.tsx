@@ -8,18 +8,11 @@ import type { SyncProgress, SyncStatus } from '../../../services/sync/syncState'
 import { Card } from '../../../shared/components/Card';
 import { IconTile } from '../../../shared/components/IconTile';
 import { Text } from '../../../shared/components/Text';
+import { SYNC_STATUS_TILES } from '../../../shared/syncStatusTiles';
 import { useAppStore } from '../../../store/AppContext';
 import { createThemedStyles } from '../../../theme/ThemeProvider';
-import { RADIUS, SPACING, SWATCHES } from '../../../theme/tokens';
+import { RADIUS, SPACING } from '../../../theme/tokens';
 import { useAccountName } from '../hooks/useAccountName';
-
-const STATUS_TILES = {
-  idle: { icon: 'cloud-check-outline', colour: SWATCHES.green },
-  syncing: { icon: 'cloud-sync-outline', colour: SWATCHES.sky },
-  offline: { icon: 'wifi-off', colour: SWATCHES.amber },
-  error: { icon: 'cloud-alert-outline', colour: SWATCHES.red },
-  off: { icon: 'cloud-off-outline', colour: SWATCHES.slate },
-} as const;
 
 function describeProgress(progress: SyncProgress | null, { t, formatNumber }: Localization) {
   if (progress === null) return t('sync.progress.starting');
@@ -74,7 +67,7 @@ export function StatusCard({ children }: { children: ReactNode }): ReactElement 
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <IconTile {...STATUS_TILES[status.kind]} size={64} />
+        <IconTile {...SYNC_STATUS_TILES[status.kind]} size={64} />
         <Text role="heading" aria-live="polite" variant="metric" isCentred style={styles.title}>
           {t(`sync.status.${status.kind}`)}
         </Text>
@@ -88,7 +81,7 @@ export function StatusCard({ children }: { children: ReactNode }): ReactElement 
             aria-label={t('sync.status.syncing')}
             progress={share}
             indeterminate={share === undefined}
-            color={STATUS_TILES.syncing.colour}
+            color={SYNC_STATUS_TILES.syncing.colour}
             style={styles.progressBar}
           />
         </View>
