@@ -1,11 +1,46 @@
-import { Appearance, TextInput } from 'react-native';
+import { Animated, Appearance, TextInput } from 'react-native';
 
-/** Adds the React Native functions that react-native-web lacks and the app calls. */
-export function completeReactNativeWeb(): void {
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+function addFocusedInputGetter(): void {
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
+  });
+}
+
+/**
+ * `findNodeHandle` throws in react-native-web. The bottom sheet then identifies a text input by
+ * `getScrollableNode`, which react-native-web defines only on scroll views.
+ */
+function addTextInputNodeGetter(): void {
+  for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+    Object.assign(prototype, {
+      getScrollableNode(this: HTMLElement) {
+        return this;
+      },
+    });
+  }
+}
+
+function addColorSchemeSetter(): void {
   Object.assign(Appearance, {
     setColorScheme(scheme: string) {
       document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
     },
   });
+}
+
+/** React Native Paper sets `useNativeDriver` on every platform, and a browser has no such driver. */
+function disableNativeAnimationDriver(): void {
+  const { timing } = Animated;
+  Object.assign(Animated, {
+    timing: (...[value, config]: Parameters<typeof timing>) =>
+      timing(value, { ...config, useNativeDriver: false }),
+  });
+}
+
+/** Adds the React Native behaviour that react-native-web lacks and the app or a library uses. */
+export function completeReactNativeWeb(): void {
+  addFocusedInputGetter();
+  addTextInputNodeGetter();
+  addColorSchemeSetter();
+  disableNativeAnimationDriver();
 }
