@@ -1,6 +1,6 @@
 import { type DayIndex, type DayRange, DAYS_PER_WEEK } from './calendar';
 import { isPerWeek } from './goals';
-import { DayFlag, isDueDay, isMetDay, type Timeline } from './timeline';
+import { DayFlag, getWeekProgress, isDueDay, isMetDay, type Timeline } from './timeline';
 
 export const Square = {
   Empty: 0,
@@ -27,9 +27,11 @@ export function getLevel(amount: number, total: number): SquareState {
 
 /** Returns whether the empty day at `index` is one of the last that a missed week fell short by. */
 function isWeekShortfall(timeline: Timeline, index: number): boolean {
-  const { values, dayFlags, requiredCounts, metCounts } = timeline;
+  const { firstDay, values, dayFlags } = timeline;
   const sundayIndex = index - (index % DAYS_PER_WEEK) + DAYS_PER_WEEK - 1;
-  let shortfall = (requiredCounts[sundayIndex] ?? 0) - (metCounts[sundayIndex] ?? 0);
+  if (!((dayFlags[sundayIndex] ?? 0) & DayFlag.PeriodMissed)) return false;
+  const { requiredCount, metCount } = getWeekProgress(timeline, firstDay + sundayIndex);
+  let shortfall = requiredCount - metCount;
   for (let laterIndex = sundayIndex; laterIndex > index && shortfall > 0; laterIndex--) {
     const flags = dayFlags[laterIndex] ?? 0;
     if (values[laterIndex] === 0 && isDueDay(flags) && !isMetDay(flags)) shortfall--;
@@ -37,14 +39,11 @@ function isWeekShortfall(timeline: Timeline, index: number): boolean {
   return shortfall > 0;
 }
 
-function getSquareState(timeline: Timeline, day: DayIndex, target: number): SquareState {
+/** Returns the square of a quit habit's day, or of a build habit's day with value 0. */
+function getUnshadedState(timeline: Timeline, day: DayIndex, flags: number): SquareState {
   const { habit } = timeline;
-  const index = day - timeline.firstDay;
-  const value = timeline.values[index] ?? 0;
-  const flags = timeline.dayFlags[index] ?? 0;
   const isBuild = habit.mode === 'build';
 
-  if (isBuild && value > 0) return getLevel(value, target);
   // An imported entry can be rescued, and therefore met, with value 0.
   if (isBuild && flags & DayFlag.Rescued) return Square.Level1;
   if (flags & DayFlag.Skipped) return Square.Skipped;
@@ -52,7 +51,9 @@ function getSquareState(timeline: Timeline, day: DayIndex, target: number): Squa
   if (flags & DayFlag.Paused) return Square.Skipped;
   if (!isDueDay(flags)) return Square.Empty;
   if (!isBuild) return flags & DayFlag.Met ? Square.Level4 : Square.Missed;
-  const isMissed = isPerWeek(habit) ? isWeekShortfall(timeline, index) : day < timeline.today;
+  const isMissed = isPerWeek(habit)
+    ? isWeekShortfall(timeline, day - timeline.firstDay)
+    : day < timeline.today;
   return isMissed ? Square.Missed : Square.Empty;
 }
 
@@ -60,12 +61,18 @@ function getSquareState(timeline: Timeline, day: DayIndex, target: number): Squa
 export function computeSquares(timeline: Timeline, range: DayRange): Squares {
   const states = new Uint8Array(range.lastDay - range.firstDay + 1);
   const rescuedDays: DayIndex[] = [];
-  const rescuedFlag = timeline.habit.mode === 'build' ? DayFlag.Rescued : 0;
+  const { firstDay, values, dayFlags } = timeline;
+  const { Rescued } = DayFlag;
+  const isBuild = timeline.habit.mode === 'build';
   for (const span of timeline.goalSpans) {
+    const { target } = span.goal;
     const lastDay = Math.min(span.lastDay, range.lastDay);
     for (let day = Math.max(span.firstDay, range.firstDay); day <= lastDay; day++) {
-      states[day - range.firstDay] = getSquareState(timeline, day, span.goal.target);
-      if ((timeline.dayFlags[day - timeline.firstDay] ?? 0) & rescuedFlag) rescuedDays.push(day);
+      const value = values[day - firstDay] ?? 0;
+      const flags = dayFlags[day - firstDay] ?? 0;
+      states[day - range.firstDay] =
+        isBuild && value > 0 ? getLevel(value, target) : getUnshadedState(timeline, day, flags);
+      if (isBuild && flags & Rescued) rescuedDays.push(day);
     }
   }
   return { states, rescuedDays };

@@ -10,7 +10,7 @@ import {
   type Weekday,
 } from './calendar';
 import { isPerWeek } from './goals';
-import { getDayFlags, isMetDay, type Timeline } from './timeline';
+import { DayFlag, getDayFlags, getWeekProgress, isMetDay, type Timeline } from './timeline';
 
 export const RATE_WINDOW_DAYS = 90;
 export const TREND_WINDOW_DAYS = 30;
@@ -36,7 +36,7 @@ export interface Trend {
 /** The tally is that of the last 90 days. */
 export interface Statistics extends Tally {
   hasEnoughData: boolean;
-  /** Due days since `startDate`. */
+  /** Due days since `startDate`, counted up to `MIN_DUE_DAY_COUNT`. */
   totalDueDayCount: number;
   trend: Trend;
   /** From Monday to Sunday. For a per-week habit `metDayCount` counts check-ins, none being due. */
@@ -55,13 +55,23 @@ function getWindow(lastDay: DayIndex, dayCount: number): DayRange {
 
 /** Sums the periods that end in `window` from `startDate` on, visiting every `step`th day. */
 export function tallyPeriods(timeline: Timeline, window: DayRange, step = 1): Tally {
-  const { firstDay, requiredCounts, metCounts } = timeline;
+  const { PeriodMet, PeriodMissed } = DayFlag;
+  const { firstDay, dayFlags } = timeline;
+  const isWeekly = isPerWeek(timeline.habit);
   const firstIndex = Math.max(window.firstDay, timeline.startDay, firstDay) - firstDay;
   let metDayCount = 0;
   let dueDayCount = 0;
   for (let index = window.lastDay - firstDay; index >= firstIndex; index -= step) {
-    metDayCount += metCounts[index] ?? 0;
-    dueDayCount += requiredCounts[index] ?? 0;
+    const flags = dayFlags[index] ?? 0;
+    if (!(flags & (PeriodMet | PeriodMissed))) continue;
+    if (isWeekly) {
+      const { requiredCount, metCount } = getWeekProgress(timeline, firstDay + index);
+      dueDayCount += requiredCount;
+      metDayCount += Math.min(metCount, requiredCount);
+    } else {
+      dueDayCount++;
+      if (flags & PeriodMet) metDayCount++;
+    }
   }
   return { metDayCount, dueDayCount };
 }
@@ -103,14 +113,17 @@ export function computeStatistics(timeline: Timeline): Statistics {
   const { today, startDay } = timeline;
   const window = getWindow(today, RATE_WINDOW_DAYS);
   const tally = tallyPeriods(timeline, window);
-  const total = tallyPeriods(timeline, { firstDay: startDay, lastDay: today });
+  const total =
+    tally.dueDayCount >= MIN_DUE_DAY_COUNT
+      ? tally
+      : tallyPeriods(timeline, { firstDay: startDay, lastDay: today });
   const weekdayTallies = listWeekdays(MONDAY).map((weekday) =>
     tallyWeekday(timeline, window, weekday),
   );
   return {
     ...tally,
     hasEnoughData: total.dueDayCount >= MIN_DUE_DAY_COUNT && tally.dueDayCount > 0,
-    totalDueDayCount: total.dueDayCount,
+    totalDueDayCount: Math.min(total.dueDayCount, MIN_DUE_DAY_COUNT),
     trend: computeTrend(timeline),
     weekdayTallies,
     weakestWeekday: findWeakestWeekday(weekdayTallies),

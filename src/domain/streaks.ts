@@ -1,4 +1,4 @@
-import type { Timeline } from './timeline';
+import { DayFlag, type Timeline } from './timeline';
 
 /** Counted in periods: days, or weeks for a per-week habit. */
 export interface Streaks {
@@ -6,15 +6,19 @@ export interface Streaks {
   best: number;
 }
 
-export function computeStreaks({ requiredCounts, metCounts }: Timeline): Streaks {
-  const dayCount = requiredCounts.length;
+export function computeStreaks({ dayFlags }: Pick<Timeline, 'dayFlags'>): Streaks {
+  const { PeriodMet, PeriodMissed } = DayFlag;
+  const dayCount = dayFlags.length;
   let current = 0;
   let best = 0;
   for (let index = 0; index < dayCount; index++) {
-    const requiredCount = requiredCounts[index];
-    if (requiredCount === 0) continue;
-    current = metCounts[index] === requiredCount ? current + 1 : 0;
-    if (current > best) best = current;
+    const flags = dayFlags[index] ?? 0;
+    if (flags & PeriodMet) {
+      current++;
+    } else if (flags & PeriodMissed) {
+      if (current > best) best = current;
+      current = 0;
+    }
   }
-  return { current, best };
+  return { current, best: Math.max(best, current) };
 }

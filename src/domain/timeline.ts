@@ -1,16 +1,26 @@
 import {
   type DayIndex,
+  type DayRange,
   DAYS_PER_WEEK,
+  getWeekday,
   getWeekStartDay,
-  listWeekdays,
   MONDAY,
   toDayIndex,
 } from './calendar';
 import { copyHistory, EntryFlag, type EntryHistory, findFirstActiveDay } from './entryHistory';
 import { type GoalSpan, isPerWeek, isScheduledOn, listGoalSpans } from './goals';
-import type { Habit } from './records';
+import type { Habit, HabitMode } from './records';
 
-export const DayFlag = { ...EntryFlag, Paused: 4, Scheduled: 8, Met: 16, Excluded: 32 } as const;
+export const DayFlag = {
+  ...EntryFlag,
+  Paused: 4,
+  Scheduled: 8,
+  Met: 16,
+  Excluded: 32,
+  /** The period that ends on this day is met. The current period ends on today. */
+  PeriodMet: 64,
+  PeriodMissed: 128,
+} as const;
 
 /**
  * Every day and period of one habit, judged as of `today`. Streaks, statistics and squares are
@@ -27,13 +37,7 @@ export interface Timeline {
   values: Int32Array;
   /** Bits of `DayFlag`. */
   dayFlags: Uint8Array;
-  /** The required count of the met or missed period that ends on each day; otherwise 0. */
-  requiredCounts: Uint8Array;
-  /** That period's met days, up to its required count. The two are equal when it is met. */
-  metCounts: Uint8Array;
 }
-
-const WEEKDAYS_FROM_MONDAY = listWeekdays(MONDAY);
 
 /** Returns whether the day is scheduled and not excluded. */
 export function isDueDay(flags: number): boolean {
@@ -56,49 +60,51 @@ export function getEffectiveStartDay(habit: Habit, history: EntryHistory): DayIn
   return Math.min(toDayIndex(habit.startDate), firstActiveDay ?? Infinity);
 }
 
-function markPauses({ habit, firstDay, today, dayFlags }: Timeline): void {
-  for (const { startDate, endDate } of habit.pauses) {
-    const start = Math.max(toDayIndex(startDate), firstDay) - firstDay;
-    const end = (endDate === null ? today : Math.min(toDayIndex(endDate), today)) - firstDay;
-    for (let index = start; index <= end; index++) {
-      dayFlags[index] = (dayFlags[index] ?? 0) | DayFlag.Paused;
-    }
+function markDays({ firstDay, today, dayFlags }: Timeline, range: DayRange, flag: number): void {
+  const lastIndex = Math.min(range.lastDay, today) - firstDay;
+  for (let index = Math.max(range.firstDay - firstDay, 0); index <= lastIndex; index++) {
+    dayFlags[index] = (dayFlags[index] ?? 0) | flag;
   }
 }
 
-function judgeDays(timeline: Timeline, span: GoalSpan, effectiveStartDay: DayIndex): void {
-  const { Rescued, Skipped, Paused, Scheduled, Met, Excluded } = DayFlag;
-  const { firstDay, values, dayFlags } = timeline;
+/**
+ * Judges one day that has ended. In `facts`, `Met` means that the value reached the target and
+ * `Excluded` that the day precedes the habit's effective start.
+ */
+function judgeDay(facts: number, mode: HabitMode, isOwnPeriod: boolean): number {
+  const { Rescued, Skipped, Paused, Met, Excluded, PeriodMet, PeriodMissed } = DayFlag;
+  const hasFact = (flag: number) => (facts & flag) !== 0;
+  const isMet = mode === 'build' ? hasFact(Met) || hasFact(Rescued) : !hasFact(Met);
+  const isExcused = hasFact(Skipped) || (hasFact(Paused) && !(mode === 'build' && isMet));
+  const flags = (facts & ~Met) | (isMet ? Met : 0) | (isExcused ? Excluded : 0);
+  if (!isOwnPeriod || !isDueDay(flags)) return flags;
+  return flags | (isMet ? PeriodMet : PeriodMissed);
+}
+
+/** Tabulates `judgeDay` for every combination of facts, which makes a day one lookup. */
+function tabulateJudgements(mode: HabitMode) {
+  const tabulate = (isOwnPeriod: boolean) =>
+    Array.from({ length: DayFlag.PeriodMet }, (_, facts) => judgeDay(facts, mode, isOwnPeriod));
+  return { byDay: tabulate(true), byWeek: tabulate(false) };
+}
+
+const JUDGEMENTS = { build: tabulateJudgements('build'), quit: tabulateJudgements('quit') };
+
+function judgeDays({ habit, firstDay, values, dayFlags }: Timeline, span: GoalSpan): void {
+  const { Scheduled, Met } = DayFlag;
   const { target } = span.goal;
-  const isBuild = timeline.habit.mode === 'build';
-  const effectiveStartIndex = effectiveStartDay - firstDay;
+  const judgements = JUDGEMENTS[habit.mode][isPerWeek(habit) ? 'byWeek' : 'byDay'];
+  const firstIndex = span.firstDay - firstDay;
   const lastIndex = span.lastDay - firstDay;
-  const scheduleFlags = WEEKDAYS_FROM_MONDAY.map((weekday) =>
-    isScheduledOn(span.goal, weekday) ? Scheduled : 0,
-  );
 
-  for (let index = span.firstDay - firstDay; index <= lastIndex; index++) {
-    const flags = dayFlags[index] ?? 0;
-    const value = values[index] ?? 0;
-    const isMet = isBuild ? value >= target || (flags & Rescued) !== 0 : value < target;
-    const excludingFlags = isBuild && isMet ? Skipped : Skipped | Paused;
-    const isExcluded = index < effectiveStartIndex || (flags & excludingFlags) !== 0;
-    dayFlags[index] =
-      flags | (scheduleFlags[index % 7] ?? 0) | (isMet ? Met : 0) | (isExcluded ? Excluded : 0);
-  }
-}
-
-function judgeDailyPeriods({ dayFlags, requiredCounts, metCounts }: Timeline): void {
-  const { Met } = DayFlag;
-  const todayIndex = dayFlags.length - 1;
-  for (let index = 0; index <= todayIndex; index++) {
-    const flags = dayFlags[index] ?? 0;
-    if (!isDueDay(flags)) continue;
-    if (flags & Met) {
-      requiredCounts[index] = 1;
-      metCounts[index] = 1;
-    } else if (index < todayIndex) {
-      requiredCounts[index] = 1;
+  for (let offset = 0; offset < DAYS_PER_WEEK; offset++) {
+    const scheduleFact = isScheduledOn(span.goal, getWeekday(span.firstDay + offset))
+      ? Scheduled
+      : 0;
+    for (let index = firstIndex + offset; index <= lastIndex; index += 7) {
+      const facts =
+        (dayFlags[index] ?? 0) | scheduleFact | ((values[index] ?? 0) >= target ? Met : 0);
+      dayFlags[index] = judgements[facts] ?? 0;
     }
   }
 }
@@ -120,10 +126,12 @@ export function getWeekProgress(timeline: Timeline, lastDay: DayIndex): WeekProg
   }
   let metCount = 0;
   let excludedCount = 0;
+  const { Met, Excluded } = DayFlag;
+  const { firstDay, dayFlags } = timeline;
   for (let day = monday; day <= lastDay; day++) {
-    const flags = getDayFlags(timeline, day);
-    if (isMetDay(flags)) metCount++;
-    else if (flags & DayFlag.Excluded) excludedCount++;
+    const flags = dayFlags[day - firstDay] ?? Excluded;
+    if (flags & Excluded) excludedCount++;
+    else if (flags & Met) metCount++;
   }
   return {
     requiredCount: requiredCount === Infinity ? timeline.habit.perWeek : requiredCount,
@@ -132,16 +140,16 @@ export function getWeekProgress(timeline: Timeline, lastDay: DayIndex): WeekProg
   };
 }
 
-function judgeWeeklyPeriods(timeline: Timeline): void {
-  const { firstDay, today, requiredCounts, metCounts } = timeline;
+function judgeWeeks(timeline: Timeline): void {
+  const { firstDay, today, dayFlags } = timeline;
   for (let monday = firstDay; monday <= today; monday += DAYS_PER_WEEK) {
     const lastDay = Math.min(monday + DAYS_PER_WEEK - 1, today);
     const { requiredCount, metCount, excludedCount } = getWeekProgress(timeline, lastDay);
-    const isMet = metCount >= requiredCount;
-    const isMissed = lastDay < today && metCount + excludedCount < requiredCount;
-    if (isMet || isMissed) {
-      requiredCounts[lastDay - firstDay] = requiredCount;
-      metCounts[lastDay - firstDay] = Math.min(metCount, requiredCount);
+    const flags = getDayFlags(timeline, lastDay);
+    if (metCount >= requiredCount) {
+      dayFlags[lastDay - firstDay] = flags | DayFlag.PeriodMet;
+    } else if (metCount + excludedCount < requiredCount) {
+      dayFlags[lastDay - firstDay] = flags | DayFlag.PeriodMissed;
     }
   }
 }
@@ -169,14 +177,17 @@ export function evaluateHabit(
     goalSpans: listGoalSpans(habit, range),
     values,
     dayFlags: flags,
-    requiredCounts: new Uint8Array(values.length),
-    metCounts: new Uint8Array(values.length),
   };
 
-  markPauses(timeline);
-  const effectiveStartDay = getEffectiveStartDay(habit, history);
-  for (const span of timeline.goalSpans) judgeDays(timeline, span, effectiveStartDay);
-  if (isPerWeek(habit)) judgeWeeklyPeriods(timeline);
-  else judgeDailyPeriods(timeline);
+  for (const { startDate, endDate } of habit.pauses) {
+    const lastDay = endDate === null ? today : toDayIndex(endDate);
+    markDays(timeline, { firstDay: toDayIndex(startDate), lastDay }, DayFlag.Paused);
+  }
+  const lastDayBeforeStart = getEffectiveStartDay(habit, history) - 1;
+  markDays(timeline, { firstDay, lastDay: lastDayBeforeStart }, DayFlag.Excluded);
+  for (const span of timeline.goalSpans) judgeDays(timeline, span);
+  if (isPerWeek(habit)) judgeWeeks(timeline);
+  // The period that contains today can still be met.
+  flags[today - firstDay] = getDayFlags(timeline, today) & ~DayFlag.PeriodMissed;
   return timeline;
 }

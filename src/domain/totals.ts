@@ -35,11 +35,7 @@ export function computeTotals(timeline: Timeline, range?: DayRange): HabitTotals
 export function getBestStreakIn(timeline: Timeline, range: DayRange): number {
   const start = Math.max(range.firstDay - timeline.firstDay, 0);
   const end = Math.max(range.lastDay + 1 - timeline.firstDay, 0);
-  return computeStreaks({
-    ...timeline,
-    requiredCounts: timeline.requiredCounts.subarray(start, end),
-    metCounts: timeline.metCounts.subarray(start, end),
-  }).best;
+  return computeStreaks({ dayFlags: timeline.dayFlags.subarray(start, end) }).best;
 }
 
 export interface OverviewTotals {
