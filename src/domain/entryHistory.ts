@@ -14,9 +14,9 @@ export interface EntryHistory {
 
 /** Entries as parallel columns, in any order. */
 export interface EntryColumns {
-  days: readonly DayIndex[];
-  values: readonly number[];
-  flags: readonly number[];
+  days: DayIndex[];
+  values: number[];
+  flags: number[];
 }
 
 export const EntryFlag = { Rescued: 1, Skipped: 2 } as const;
@@ -63,18 +63,23 @@ export function applyEntryColumns(history: EntryHistory, columns: EntryColumns):
   return updated;
 }
 
+type DatedValue = DayValue & Pick<Entry, 'date'>;
+
+export function createEntryColumns(): EntryColumns {
+  return { days: [], values: [], flags: [] };
+}
+
+export function appendEntry({ days, values, flags }: EntryColumns, entry: DatedValue): void {
+  days.push(toDayIndex(entry.date));
+  values.push(entry.value);
+  flags.push((entry.rescued ? EntryFlag.Rescued : 0) | (entry.skipped ? EntryFlag.Skipped : 0));
+}
+
 /** Returns `history` with `entries` added or replaced. */
-export function applyEntries(
-  history: EntryHistory,
-  entries: readonly (DayValue & Pick<Entry, 'date'>)[],
-): EntryHistory {
-  return applyEntryColumns(history, {
-    days: entries.map((entry) => toDayIndex(entry.date)),
-    values: entries.map((entry) => entry.value),
-    flags: entries.map(
-      (entry) => (entry.rescued ? EntryFlag.Rescued : 0) | (entry.skipped ? EntryFlag.Skipped : 0),
-    ),
-  });
+export function applyEntries(history: EntryHistory, entries: readonly DatedValue[]): EntryHistory {
+  const columns = createEntryColumns();
+  for (const entry of entries) appendEntry(columns, entry);
+  return applyEntryColumns(history, columns);
 }
 
 /** Returns the earliest day with a value above 0, or null. */

@@ -62,6 +62,7 @@ export function createEntryRepository(connection: SqlConnection): EntryRepositor
     ...createRecordRepository(connection, {
       tableName: 'entries',
       ...DAY_KEY_MAPPING,
+      columns: ['habit_id', 'day_index', 'value', 'rescued', 'skipped', 'id', 'updated_at'],
       toRow,
       fromRow,
     }),

@@ -10,6 +10,7 @@ export function createNoteRepository(connection: SqlConnection): NoteRepository 
   return createRecordRepository(connection, {
     tableName: 'notes',
     ...DAY_KEY_MAPPING,
+    columns: ['habit_id', 'day_index', 'text', 'id', 'updated_at'],
     toRow: (note: DayNote) => ({
       habit_id: note.habitId,
       day_index: toDayIndex(note.date),

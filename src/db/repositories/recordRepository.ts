@@ -1,12 +1,16 @@
+import { groupBy, mapValues } from 'es-toolkit';
+
 import type { SqlConnection, SqlValue } from '../sqlConnection';
 
 /** Maps one collection to its table. `Key` is the part of a record that identifies it. */
 export interface TableMapping<Item extends Key, Key, Row> {
   tableName: string;
+  /** One or two columns, of which the first holds text. */
   keyColumns: readonly (keyof Row & string)[];
   habitIdColumn: keyof Row & string;
+  /** Every column but `is_pending`. */
+  columns: readonly (keyof Row & string)[];
   toKeyValues(key: Key): SqlValue[];
-  /** Returns every column but `is_pending`, always in the same order. */
   toRow(record: Item): Row;
   fromRow(row: Row): Item;
 }
@@ -40,39 +44,54 @@ function selectJsonItems(count: number): string {
   return Array.from({ length: count }, (_, index) => `item.value ->> ${index}`).join(', ');
 }
 
-// A list of any length is bound as one JSON parameter, so each operation is one fixed statement.
+// Rows cross the native boundary as JSON text in both directions. That is several times
+// faster than value by value, and makes each operation one fixed statement.
 export function createRecordRepository<
   Item extends Key & { updatedAt: string },
   Key,
   Row extends Record<string, SqlValue>,
 >(connection: SqlConnection, mapping: TableMapping<Item, Key, Row>): RecordRepository<Item, Key> {
-  const { tableName, keyColumns, habitIdColumn } = mapping;
+  const { tableName, keyColumns, habitIdColumn, columns } = mapping;
   const keyList = keyColumns.join(', ');
-  const storedKeyList = keyColumns.map((column) => `stored.${column}`).join(', ');
+  const storedKeyList = keyColumns.map((column) => `${tableName}.${column}`).join(', ');
+
+  const jsonFields = [...columns, 'is_pending']
+    .map((column) => `'${column}', ${tableName}.${column}`)
+    .join(', ');
+
+  async function queryRows(clauses: string, parameters: SqlValue[]) {
+    const rows = await connection.query<{ json: string }>(
+      `SELECT json_object(${jsonFields}) AS json FROM ${clauses}`,
+      parameters,
+    );
+    return rows.map(({ json }) => JSON.parse(json) as Row & { is_pending: number });
+  }
 
   async function listWhere(condition: string, parameters: SqlValue[], limit = -1) {
-    const rows = await connection.query<Row>(
-      `SELECT * FROM ${tableName} WHERE ${condition} ORDER BY ${keyList} LIMIT ?`,
-      [...parameters, limit],
-    );
-    return rows.map(mapping.fromRow);
+    const clauses = `${tableName} WHERE ${condition} ORDER BY ${keyList} LIMIT ?`;
+    return (await queryRows(clauses, [...parameters, limit])).map(mapping.fromRow);
   }
 
   async function findMany(keys: readonly Key[]) {
-    const rows = await connection.query<Row & { is_pending: number; key_index: number }>(
-      `SELECT stored.*, item.key AS key_index
-       FROM json_each(?) AS item CROSS JOIN ${tableName} AS stored
-       ON (${storedKeyList}) = (${selectJsonItems(keyColumns.length)})`,
-      [JSON.stringify(keys.map(mapping.toKeyValues))],
+    const keyValues = keys.map(mapping.toKeyValues);
+    const secondValuesByFirst = mapValues(
+      groupBy(keyValues, ([first]) => String(first)),
+      (group) => group.map(([, second]) => second),
     );
-    const storedRecords = keys.map((): StoredRecord<Item> | undefined => undefined);
-    for (const row of rows) {
-      storedRecords[row.key_index] = {
-        record: mapping.fromRow(row),
-        isPending: row.is_pending === 1,
-      };
-    }
-    return storedRecords;
+    const rows = await queryRows(
+      `json_each(?) AS first CROSS JOIN json_each(first.value) AS second
+       CROSS JOIN ${tableName}
+       ON (${storedKeyList}) = (${['first.key', 'second.value'].slice(0, keyColumns.length).join()})`,
+      [JSON.stringify(secondValuesByFirst)],
+    );
+    if (rows.length === 0) return keys.map(() => undefined);
+    const rowsByKey = new Map(
+      rows.map((row) => [keyColumns.map((column) => row[column]).join(), row]),
+    );
+    return keyValues.map((values) => {
+      const row = rowsByKey.get(values.join());
+      return row && { record: mapping.fromRow(row), isPending: row.is_pending === 1 };
+    });
   }
 
   return {
@@ -98,13 +117,12 @@ export function createRecordRepository<
       return row?.row_count ?? 0;
     },
     async save(records, isPending) {
-      const rows = records.map(mapping.toRow);
-      if (rows[0] === undefined) return;
-      const columns = Object.keys(rows[0]);
+      if (records.length === 0) return;
+      const rows = records.map(mapping.toRow).map((row) => columns.map((column) => row[column]));
       await connection.run(
         `INSERT OR REPLACE INTO ${tableName} (${columns.join(', ')}, is_pending)
          SELECT ${selectJsonItems(columns.length)}, ? FROM json_each(?) AS item`,
-        [Number(isPending), JSON.stringify(rows.map(Object.values))],
+        [Number(isPending), JSON.stringify(rows)],
       );
     },
     acknowledge(records) {

@@ -9,6 +9,7 @@ export function createReminderRepository(connection: SqlConnection): ReminderRep
     tableName: 'reminders',
     keyColumns: ['id'],
     habitIdColumn: 'habit_id',
+    columns: ['id', 'habit_id', 'time', 'updated_at', 'deleted_at'],
     toKeyValues: ({ id }: Pick<Reminder, 'id'>) => [id],
     toRow: (reminder: Reminder) => ({
       id: reminder.id,

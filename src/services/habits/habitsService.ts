@@ -2,7 +2,7 @@ import { groupBy, uniq } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { DayIndex } from '../../domain/calendar';
-import { applyEntries, EMPTY_HISTORY, type EntryHistory } from '../../domain/entryHistory';
+import { applyEntryColumns, EMPTY_HISTORY, type EntryHistory } from '../../domain/entryHistory';
 import { compareHabits, type Habit, type Reminder } from '../../domain/records';
 import type { DayRescueDecision, RescueDecision } from '../../domain/rescue';
 import { type HabitSummary, summarizeHabit } from '../../domain/summary';
@@ -97,9 +97,8 @@ export function createHabitsService({ records, calendar }: HabitsDependencies): 
     removedHabitIds.forEach(removeHabit);
     for (const habit of saved.habits) habits.set(habit.id, habit);
     for (const reminder of saved.reminders) reminders.set(reminder.id, reminder);
-    const entriesByHabitId = groupBy(saved.entries, (entry) => entry.habitId);
-    for (const [habitId, entries] of Object.entries(entriesByHabitId)) {
-      histories.set(habitId, applyEntries(histories.get(habitId) ?? EMPTY_HISTORY, entries));
+    for (const [habitId, columns] of changes.entryColumns) {
+      histories.set(habitId, applyEntryColumns(histories.get(habitId) ?? EMPTY_HISTORY, columns));
     }
     rescueDecisions.push(...changes.rescueDecisions);
     publishState(saved.reminders.length > 0 || removedHabitIds.length > 0);

@@ -1,8 +1,10 @@
 import { getRecordRepository, type Repositories } from '../../db/repositories';
 import type { DayIndex } from '../../domain/calendar';
+import { appendEntry, createEntryColumns, type EntryColumns } from '../../domain/entryHistory';
 import {
   type CollectionName,
   createEmptyRecordSet,
+  type Entry,
   getNextUpdatedAt,
   type Habit,
   type RecordByCollection,
@@ -14,6 +16,8 @@ import type { DayRescueDecision } from '../../domain/rescue';
 /** What one transaction wrote. Removals apply before the saved records. */
 export interface RecordChanges {
   saved: RecordSet;
+  /** `saved.entries` by habit id, built during the writes so that a large import applies at once. */
+  entryColumns: Map<string, EntryColumns>;
   /** Habits whose entries, notes and reminders were removed for good. */
   removedHabitIds: string[];
   rescueDecisions: DayRescueDecision[];
@@ -62,10 +66,17 @@ export function createRecordsTransaction(context: TransactionContext): {
   const timestamp = toTimestamp(now);
   const changes: RecordChanges = {
     saved: createEmptyRecordSet(),
+    entryColumns: new Map(),
     removedHabitIds: [],
     rescueDecisions: [],
     hasPendingRecords: false,
   };
+
+  function trackEntry(entry: Entry) {
+    const columns = changes.entryColumns.get(entry.habitId) ?? createEntryColumns();
+    changes.entryColumns.set(entry.habitId, columns);
+    appendEntry(columns, entry);
+  }
 
   async function save<Name extends CollectionName>(
     collection: Name,
@@ -76,6 +87,7 @@ export function createRecordsTransaction(context: TransactionContext): {
     if (collection === 'habits') {
       for (const habit of records as Habit[]) await repositories.deletions.track(habit, timestamp);
     }
+    if (collection === 'entries') (records as Entry[]).forEach(trackEntry);
     for (const record of records) changes.saved[collection].push(record);
     changes.hasPendingRecords ||= isPending && records.length > 0;
     return records;
@@ -122,6 +134,7 @@ export function createRecordsTransaction(context: TransactionContext): {
       notes: saved.notes.filter(isKept),
       reminders: saved.reminders.filter(isKept),
     };
+    changes.entryColumns.delete(habitId);
     changes.removedHabitIds.push(habitId);
     // Subscribers drop everything of a removed id, so a live habit that stays is reported again.
     const keptHabit = await repositories.habits.find({ id: habitId });
