@@ -15,6 +15,11 @@ export function ClockSection({ environment }: DevSectionProps): ReactElement {
   const { day, minuteOfDay } = toWallTime(clock.getNow(), clock.getTimeZone());
   const date = toLocalDate(day);
 
+  function advanceClock(dayCount: number) {
+    clock.advance(dayCount * MILLISECONDS_PER_DAY);
+    void environment.services.entitlement.refresh();
+  }
+
   return (
     <>
       <ChipGroup
@@ -22,11 +27,7 @@ export function ClockSection({ environment }: DevSectionProps): ReactElement {
         footnote={`${date} ${toTimeText(minuteOfDay)} ${clock.getTimeZone()}`}
       >
         {Object.entries(STEPS).map(([label, dayCount]) => (
-          <Chip
-            key={label}
-            label={label}
-            onPress={() => clock.advance(dayCount * MILLISECONDS_PER_DAY)}
-          />
+          <Chip key={label} label={label} onPress={() => advanceClock(dayCount)} />
         ))}
         {['19:00', '23:59'].map((time) => (
           <Chip key={time} label={time} onPress={() => clock.setLocalTime(`${date}T${time}`)} />
