@@ -147,6 +147,18 @@ describe('in the background', () => {
     expect(listCloudFields('entries')).toMatchObject([{ value: 2 }]);
   });
 
+  it('finishes a slow upload while timers are paused, as on Android', async () => {
+    const { phone, listCloudFields } = await createSyncedPair();
+    await phone.setValue(await phone.addHabit({ name: 'Tea' }), 2);
+    jest.useFakeTimers();
+    let elapsedMilliseconds = 0;
+    jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMilliseconds += 100));
+
+    await phone.sync.synchronize();
+
+    expect(listCloudFields('entries')).toMatchObject([{ value: 2 }]);
+  });
+
   it('stops listening, and catches up on foreground', async () => {
     const { phone, tablet, habitId } = await launchSyncedPair();
     tablet.lifecycle.setStatus('background');

@@ -1,7 +1,6 @@
 import { MILLISECONDS_PER_MINUTE } from '../../domain/calendar';
 import type { CollectionName } from '../../domain/records';
 import type { ReportError } from '../core/platform';
-import { createUiYielder } from '../core/yieldToUi';
 import type { Command, RecordsService } from '../records/recordsService';
 import type { CloudSession, DocumentPosition } from './cloudBackend';
 import { mergeDocuments } from './mergeDocuments';
@@ -46,7 +45,6 @@ export async function pullChanges(options: PullOptions): Promise<EndPositions> {
     microseconds: (serverTime - OVERLAP_MILLISECONDS) * 1000,
     documentId: null,
   };
-  const yieldToUi = createUiYielder();
   let completedCount = 0;
 
   async function pullCollection(collection: CollectionName) {
@@ -66,7 +64,6 @@ export async function pullChanges(options: PullOptions): Promise<EndPositions> {
       onProgress(completedCount);
       if (documents.length < PULL_PAGE_SIZE) return position;
       after = position;
-      await yieldToUi();
     }
   }
 

@@ -8,7 +8,6 @@ import {
   getRecordKey,
 } from '../../domain/records';
 import type { ReportError } from '../core/platform';
-import { createUiYielder } from '../core/yieldToUi';
 import type { RecordsService } from '../records/recordsService';
 import type { CloudSession } from './cloudBackend';
 import { mergeDocuments } from './mergeDocuments';
@@ -35,7 +34,6 @@ export async function countPendingRecords(repositories: Repositories): Promise<n
 export async function pushChanges(options: PushOptions): Promise<void> {
   const { session, records, onProgress, reportError } = options;
   const requireEntitlement = once(options.requireEntitlement);
-  const yieldToUi = createUiYielder();
   const refusedPaths: string[] = [];
   let completedCount = 0;
 
@@ -91,7 +89,6 @@ export async function pushChanges(options: PushOptions): Promise<void> {
       lastRecord = batch.at(-1);
       completedCount += batch.length;
       onProgress(completedCount);
-      await yieldToUi();
     }
   }
 
