@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
 
 import { createFakeWidgetBridge } from '../../dev/widgets/fakeWidgetBridge';
@@ -66,14 +67,22 @@ export async function createAndroidLauncher(
     return node.props;
   }
 
+  /** Returns a tap's task data, with the `tapId` that `TapIdWidgetProvider.kt` adds. */
+  function createClick(accessibilityLabel: string) {
+    const { clickAction, clickActionData } = getProps(accessibilityLabel);
+    return { clickAction, clickActionData: { ...clickActionData, tapId: randomUUID() } };
+  }
+
   return {
     ...device,
     widgetId: widgetInfo.widgetId,
     flushSideEffects,
     getTrees,
     getProps,
+    createClick,
     sendAction,
     getTexts: () => listNodes(getTrees().light).flatMap(({ props }) => props.text ?? []),
-    tap: (accessibilityLabel: string) => sendAction('WIDGET_CLICK', getProps(accessibilityLabel)),
+    tap: (accessibilityLabel: string) =>
+      sendAction('WIDGET_CLICK', createClick(accessibilityLabel)),
   };
 }

@@ -102,6 +102,25 @@ describe('a tap', () => {
     expect(await widget.readValue(widget.habitId)).toBe(8);
   });
 
+  it('counts once when Android retries its task', async () => {
+    const widget = await placeWidget('HabitWidget', WATER);
+    const click = widget.createClick(ADD_WATER);
+    await widget.sendAction('WIDGET_CLICK', click);
+    await widget.sendAction('WIDGET_CLICK', click);
+    expect(await widget.readValue(widget.habitId)).toBe(1);
+  });
+
+  it('keeps its day when a task that stopped before the import is retried a day later', async () => {
+    const widget = await placeWidget('HabitWidget', WATER);
+    const click = widget.createClick(ADD_WATER);
+    widget.pullLatest.mockRejectedValueOnce(new Error('The task was stopped'));
+    await expect(widget.sendAction('WIDGET_CLICK', click)).rejects.toThrow('stopped');
+    widget.clock.setNow(`${TOMORROW}T00:10:00Z`);
+    await widget.sendAction('WIDGET_CLICK', click);
+    expect(await widget.readValue(widget.habitId, TODAY)).toBe(1);
+    expect(await widget.readValue(widget.habitId, TOMORROW)).toBe(0);
+  });
+
   it('on Undo takes a slip back', async () => {
     const widget = await placeWidget('HabitWidget', { name: 'Smoking', mode: 'quit' });
     await widget.tap('Record a slip for Smoking');

@@ -15,6 +15,10 @@ export function writeCheckInFile(inbox: CheckInInbox, checkIn: WidgetCheckIn): P
   return inbox.writeFile(`${checkIn.id}${FILE_EXTENSION}`, JSON.stringify(checkIn));
 }
 
+export async function hasCheckInFile(inbox: CheckInInbox, id: string): Promise<boolean> {
+  return (await inbox.listFileNames()).includes(`${id}${FILE_EXTENSION}`);
+}
+
 /** Reads one file. A corrupt file is deleted; one that cannot be read stays for the next attempt. */
 async function readCheckInFile(inbox: CheckInInbox, fileName: string): Promise<CheckInFile> {
   const text = await inbox.readFile(fileName);

@@ -12,6 +12,8 @@ export const widgetTapSchema = z.object({
   action: z.enum(['add', 'undo']),
   /** The day that the widget showed, which lags the real one until the widget is redrawn. */
   displayedDate: localDateSchema,
+  /** Added by `modules/widget-providers`. A retried task repeats it. */
+  tapId: z.optional(idSchema),
 });
 
 export type WidgetTap = z.infer<typeof widgetTapSchema>;

@@ -18,7 +18,12 @@ import type { LocalizationService } from '../localization/localizationService';
 import { applyExternalCheckIn } from '../records/dayCommands';
 import type { RecordsService } from '../records/recordsService';
 import { buildWidgetSnapshot } from './buildWidgetSnapshot';
-import { type CheckInFile, readCheckInFiles, writeCheckInFile } from './checkInFiles';
+import {
+  type CheckInFile,
+  hasCheckInFile,
+  readCheckInFiles,
+  writeCheckInFile,
+} from './checkInFiles';
 import { getTapAmount, type WidgetTap } from './habitDayDisplay';
 import type { WidgetBridge, WidgetSelections, WidgetUpdate } from './widgetBridge';
 import { resolveWidgetContent } from './widgetContent';
@@ -139,9 +144,11 @@ export function createWidgetsService(dependencies: WidgetsDependencies): Widgets
     const { content } = await buildUpdate();
     const habitDay = content?.habitDays.find(({ habit }) => habit.id === tap.habitId);
     const increment = habitDay === undefined ? 0 : getTapAmount(habitDay, tap);
-    if (habitDay === undefined || increment === 0) return;
+    const id = tap.tapId ?? dependencies.createId();
+    // A retried task can find its first attempt's file, whose date and increment still apply.
+    if (habitDay === undefined || increment === 0 || (await hasCheckInFile(inbox, id))) return;
     await writeCheckInFile(inbox, {
-      id: dependencies.createId(),
+      id,
       habitId: tap.habitId,
       date: habitDay.date,
       increment,
