@@ -9,6 +9,20 @@ function countSquares(state) {
   return path?.props.d.match(/M/g).length ?? 0;
 }
 
+test('a daily count habit created in the editor is listed as 0/8', async () => {
+  const { user } = await renderApp();
+
+  await user.press(screen.getByRole('button', { name: 'Create' }));
+  await user.type(screen.getByLabelText('Name'), 'Water');
+  await user.press(screen.getByRole('radio', { name: 'Count' }));
+  await user.clear(screen.getByLabelText('Target'));
+  await user.type(screen.getByLabelText('Target'), '8');
+  await user.press(screen.getByRole('radio', { name: 'Daily' }));
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByRole('button', { name: /^Water, 0\/8,/ })).toBeOnTheScreen();
+});
+
 test('eight taps meet a goal of eight, fill the square and start a streak', async () => {
   const water = buildHabit({ name: 'Water', goalType: 'count', target: 8 });
   const { user } = await renderApp({ habits: [water] });

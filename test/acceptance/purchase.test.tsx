@@ -6,7 +6,7 @@ import { createStoreBilling } from '../../src/services/billing/storeBilling';
 import { buildHabit } from '../support/builders';
 import { advanceTime, renderApp } from '../support/renderApp';
 
-describe('check 1: a fresh install while the store stalls', () => {
+describe('a fresh install while the store stalls', () => {
   const renderStalledApp = () =>
     renderApp({ ownership: 'none', prepare: ({ billing }) => billing.setBehaviour('stall') });
 
@@ -19,7 +19,7 @@ describe('check 1: a fresh install while the store stalls', () => {
     expect(screen.getByText('Connecting to the store…')).toBeOnTheScreen();
   });
 
-  it('then offers Retry', async () => {
+  it('offers Retry after 10 seconds', async () => {
     await renderStalledApp();
 
     await advanceTime(10_000);
@@ -29,7 +29,7 @@ describe('check 1: a fresh install while the store stalls', () => {
   });
 });
 
-it('check 2: choosing Monthly confirms the trial and opens an empty Today', async () => {
+it('choosing Monthly confirms the trial and opens an empty Today', async () => {
   const { user, store } = await renderApp({ ownership: 'none' });
 
   await user.press(await screen.findByRole('radio', { name: /Monthly/ }));
@@ -40,7 +40,7 @@ it('check 2: choosing Monthly confirms the trial and opens an empty Today', asyn
   expect(store.getState().entitlement.status).toBe('trial');
 });
 
-describe('check 11: an install from before Pro was required', () => {
+describe('an install from before Pro was required', () => {
   /** Launches with no cached entitlement, on the production rules over a mock native module. */
   function renderUpdatedApp(storeDelayMilliseconds = 0) {
     const billing = createStoreBilling({

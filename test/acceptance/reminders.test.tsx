@@ -36,7 +36,7 @@ async function relaunchWithResponse(device, response) {
   return launchApp(device);
 }
 
-test('check 12: with notifications denied, the editor says so and nothing is scheduled', async () => {
+test('with notifications denied, the editor says so and nothing is scheduled', async () => {
   const app = await addReminderToNewHabit({ permissionStatus: 'denied' });
   expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
 

@@ -42,7 +42,7 @@ async function createSyncedPair(ownership: 'yearly' | 'grandfathered' = 'yearly'
   return { phone, tablet, habitId };
 }
 
-it('check 10: an offline check-in moves from Offline to idle and reaches the second device', async () => {
+it('an offline check-in moves from Offline to idle and reaches the second device', async () => {
   const { phone, tablet, habitId } = await createSyncedPair();
   stopFunctions.push(phone.sync.watch?.(), tablet.sync.watch?.());
   await synchronizeInOrder(phone, tablet);
