@@ -54,6 +54,11 @@ async function openPauseOne(page: Page, t: TFunction): Promise<void> {
   await page.getByText(t('manageHabits.pause.kinds.untilDate.title')).click();
 }
 
+async function openPauseArchived(page: Page, t: TFunction): Promise<void> {
+  await openManageHabitsList(page, t);
+  await navigateTo(page, 'Pause', { habitId: await findHabitId(page, 'Morning run') });
+}
+
 async function openPauseAll(page: Page, t: TFunction): Promise<void> {
   await navigateTo(page, 'Pause', {});
   await page.getByRole('button', { name: t('manageHabits.pause.save', { count: 6 }) }).click();
@@ -76,6 +81,7 @@ export const scenes: Scene[] = [
   { name: 'recently-deleted-list', seed, open: openRecentlyDeletedList },
   { name: 'recently-deleted-empty', open: (page) => navigateTo(page, 'RecentlyDeleted') },
   { name: 'pause-one', seed, open: openPauseOne },
+  { name: 'pause-archived', seed, open: openPauseArchived },
   { name: 'pause-all', seed, open: openPauseAll },
   { name: 'pause-date-picker', seed, open: openPauseDatePicker },
   { name: 'pause-empty', open: (page) => navigateTo(page, 'Pause', {}) },

@@ -72,6 +72,7 @@ export const scenes: Scene[] = [
   },
   { name: 'paywall-expired', ownership: 'expired' },
   { name: 'paywall-outage', open: simulateOutage },
+  { name: 'plan-yearly', open: openPlan },
   { name: 'plan-trial', ownership: 'trial', open: openPlan },
   { name: 'plan-lifetime-with-subscription', open: buyLifetime },
   { name: 'plan-grandfathered', ownership: 'grandfathered', open: openPlan },

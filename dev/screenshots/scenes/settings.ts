@@ -17,6 +17,7 @@ async function openSettingsBottom(page: Page, t: TFunction): Promise<void> {
 export const scenes: Scene[] = [
   { name: 'settings-top', hasCloud: true, open: openSettingsTop },
   { name: 'settings-bottom', open: openSettingsBottom },
+  { name: 'settings-lifetime', ownership: 'lifetime', open: openSettingsBottom },
   { name: 'settings-week-start', open: (page) => navigateTo(page, 'WeekStart') },
   { name: 'settings-day-start', open: (page) => navigateTo(page, 'DayStart') },
   { name: 'settings-appearance', open: (page) => navigateTo(page, 'Appearance') },

@@ -49,6 +49,11 @@ export const scenes: Scene[] = [
     seed,
     open: async (page) => navigateTo(page, 'Timer', { habitId: await findHabitId(page, 'Read') }),
   },
+  {
+    name: 'timer-not-minutes',
+    seed,
+    open: async (page) => navigateTo(page, 'Timer', { habitId: await findHabitId(page, 'Water') }),
+  },
   { name: 'timer-running', seed, open: (page) => openTimer(page, 8.4) },
   {
     name: 'timer-past-midnight',

@@ -1,5 +1,5 @@
 import type { RemindersState } from '../../services/reminders/remindersService';
-import type { SliceCreator } from '../types';
+import type { AppState, SliceCreator } from '../types';
 
 export interface RemindersSlice {
   notifications: Omit<RemindersState, 'destination'> & {
@@ -11,6 +11,16 @@ export interface RemindersSlice {
   /** Shows the system's prompt while that is possible, and otherwise opens system settings. */
   changeNotificationPermission(): Promise<void>;
   openExactAlarmSettings(): Promise<void>;
+}
+
+const PERMISSION_KEYS = {
+  granted: 'common.on',
+  denied: 'common.off',
+  undetermined: 'settings.notSetUp',
+} as const;
+
+export function selectPermissionText({ notifications, localization }: AppState): string {
+  return localization.t(PERMISSION_KEYS[notifications.permissionStatus]);
 }
 
 export const createRemindersSlice: SliceCreator<RemindersSlice> = (services, set, get) => {

@@ -6,12 +6,14 @@ import { Notice } from '../../../shared/components/Notice';
 import { Screen, ScreenHeader } from '../../../shared/components/Screen';
 import { ListSection } from '../../../shared/components/Section';
 import { useAppStore } from '../../../store/AppContext';
+import { selectPermissionText } from '../../../store/slices/remindersSlice';
 import { SWATCHES } from '../../../theme/tokens';
 import { ReminderList } from '../components/ReminderList';
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useLocalization();
   const { permissionStatus, exactAlarmStatus } = useAppStore((state) => state.notifications);
+  const permissionText = useAppStore(selectPermissionText);
   const changePermission = useAppStore((state) => state.changeNotificationPermission);
   const openExactAlarmSettings = useAppStore((state) => state.openExactAlarmSettings);
   const isGranted = permissionStatus === 'granted';
@@ -34,7 +36,7 @@ export function NotificationSettingsScreen(): ReactElement {
           iconColour={SWATCHES.amber}
           title={t('reminders.settings.permission')}
           subtitle={t(`reminders.settings.${hintKey}`)}
-          value={t(isGranted ? 'common.on' : 'common.off')}
+          value={permissionText}
           onPress={changePermission}
         />
         {exactAlarmStatus !== 'notRequired' && (

@@ -5,14 +5,9 @@ import { useLocalization } from '../../../i18n/LocalizationContext';
 import { ListRow, SwitchRow } from '../../../shared/components/ListRow';
 import { ListSection } from '../../../shared/components/Section';
 import { useAppStore } from '../../../store/AppContext';
+import { selectPermissionText } from '../../../store/slices/remindersSlice';
 import { SWATCHES } from '../../../theme/tokens';
 import { describeDayStart, describeWeekday } from '../settingsText';
-
-const PERMISSION_KEYS = {
-  granted: 'common.on',
-  denied: 'common.off',
-  undetermined: 'settings.notSetUp',
-} as const;
 
 export function PreferencesSection(): ReactElement {
   const localization = useLocalization();
@@ -20,7 +15,7 @@ export function PreferencesSection(): ReactElement {
   const navigation = useNavigation();
   const settings = useAppStore((state) => state.settings);
   const firstWeekday = useAppStore((state) => state.firstWeekday);
-  const permissionStatus = useAppStore((state) => state.notifications.permissionStatus);
+  const permissionText = useAppStore(selectPermissionText);
   const updateSettings = useAppStore((state) => state.updateSettings);
   return (
     <ListSection title={t('settings.sections.preferences')}>
@@ -28,7 +23,7 @@ export function PreferencesSection(): ReactElement {
         icon="bell-outline"
         iconColour={SWATCHES.amber}
         title={t('reminders.settings.title')}
-        value={t(PERMISSION_KEYS[permissionStatus])}
+        value={permissionText}
         onPress={() => navigation.navigate('NotificationSettings')}
       />
       <ListRow

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Habit } from '../../../domain/records';
 import { isTimerRunning, type Timer } from '../../../domain/timer';
@@ -7,6 +7,9 @@ import { useLocalization } from '../../../i18n/LocalizationContext';
 import { Button } from '../../../shared/components/Button';
 import { useAppStore } from '../../../store/AppContext';
 import { SPACING } from '../../../theme/tokens';
+
+/** At font scale 1. The buttons stack when two of this width do not fit. */
+const MIN_BUTTON_WIDTH = 136;
 
 interface TimerControlsProps {
   habit: Habit;
@@ -17,6 +20,7 @@ interface TimerControlsProps {
 
 export function TimerControls({ habit, timer, onReview }: TimerControlsProps): ReactElement {
   const { t } = useLocalization();
+  const { fontScale } = useWindowDimensions();
   const startTimer = useAppStore((state) => state.startTimer);
   const pauseTimer = useAppStore((state) => state.pauseTimer);
 
@@ -35,6 +39,7 @@ export function TimerControls({ habit, timer, onReview }: TimerControlsProps): R
     );
   }
   const isRunning = isTimerRunning(timer);
+  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
   return (
     <View style={styles.row}>
       <Button
@@ -42,20 +47,19 @@ export function TimerControls({ habit, timer, onReview }: TimerControlsProps): R
         icon={isRunning ? 'pause' : 'play'}
         variant="secondary"
         onPress={() => void (isRunning ? pauseTimer : startTimer)(habit.id)}
-        style={styles.button}
+        style={buttonStyle}
       />
       <Button
         label={t('timer.finish')}
         icon="check"
         colour={habit.colour}
         onPress={handleFinish}
-        style={styles.button}
+        style={buttonStyle}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });
