@@ -3,7 +3,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import { type AppSetup, openApp, waitForApp } from '../dev/browser/appDriver';
 
 // `npm test -- browser` builds and serves the preview.
-const { PREVIEW_URL = '' } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL ?? '';
 
 /** Runs the test, and fails it if `page` logged an error or a warning. */
 async function runWithConsoleCheck(page: Page, runTest: (page: Page) => Promise<void>) {
