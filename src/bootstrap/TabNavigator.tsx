@@ -74,7 +74,12 @@ export function TabNavigator(): ReactElement {
         tabBarInactiveTintColor: colours.secondaryText,
         tabBarLabelStyle: { ...TYPOGRAPHY.small, fontFamily: FONTS.medium, fontWeight: 'normal' },
         tabBarStyle: hasRail
-          ? { width: railWidth, minWidth: railWidth }
+          ? {
+              width: railWidth,
+              minWidth: railWidth,
+              paddingStart: insets.left + SPACING.xs,
+              paddingEnd: SPACING.xs,
+            }
           : { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: SPACING.xs, elevation: 0 },
       }}
     >

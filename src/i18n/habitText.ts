@@ -1,6 +1,12 @@
 import { upperFirst } from 'es-toolkit';
 
-import { DAYS_PER_WEEK, listWeekdays, type Weekday } from '../domain/calendar';
+import {
+  DAYS_PER_WEEK,
+  listWeekdays,
+  type LocalDate,
+  toDayIndex,
+  type Weekday,
+} from '../domain/calendar';
 import type { DayProgress } from '../domain/dayProgress';
 import { getTapIncrement, isPerWeek } from '../domain/goals';
 import type { Goal, GoalType, Habit } from '../domain/records';
@@ -64,6 +70,13 @@ export function describeStreak(
   count: number,
 ): string {
   return t(isPerWeek(habit) ? 'habit.weeks' : 'habit.days', { count });
+}
+
+/** "Paused until 20 January" or "Paused until you resume". */
+export function describePause({ t, formatDay }: Localization, endDate: LocalDate | null): string {
+  return endDate === null
+    ? t('today.pausedIndefinitely')
+    : t('today.pausedUntil', { date: formatDay(toDayIndex(endDate), 'dayMonth') });
 }
 
 /** One day's state: "3/8 glasses", "Done", "On track", "Slipped today" or "Skipped". */

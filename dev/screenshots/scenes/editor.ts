@@ -5,6 +5,7 @@ import type { HabitDraft } from '../../../src/domain/records';
 import { SWATCHES } from '../../../src/theme/tokens';
 import { findHabitId, navigateTo } from '../../browser/appDriver';
 import type { Scene } from '../scene';
+import { pressButton } from '../sceneSteps';
 
 const WATER: Partial<HabitDraft> = {
   name: 'Water',
@@ -17,10 +18,6 @@ const WATER: Partial<HabitDraft> = {
 };
 
 type Step = NonNullable<Scene['open']>;
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
 
 function chooseOption(page: Page, name: string): Promise<void> {
   return page.getByRole('radio', { name, exact: true }).click();

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { toDayIndex } from '../../../src/domain/calendar';
 import { findHabitId, navigateTo } from '../../browser/appDriver';
 import type { Scene } from '../scene';
+import { OPEN_PAUSE, pressButton, updateHabits } from '../sceneSteps';
 
 const TODAY = toDayIndex('2027-01-14');
 /** Playwright would scroll the sheet's container to reach a control that is still sliding in. */
@@ -26,23 +27,9 @@ function openOverview(page: Page): Promise<void> {
   return navigateTo(page, 'Tabs', { screen: 'Overview' });
 }
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 /** Pauses "Meditate" from three days ago, until it is resumed. */
 async function pauseHabit(page: Page, isArchived: boolean) {
-  await page.evaluate(
-    async ({ habitId, archived }) => {
-      const habit = yeartileDev.store.getState().summariesById.get(habitId)?.habit;
-      if (habit === undefined) throw new Error(`No habit has the id ${habitId}`);
-      const pauses = [{ startDate: '2027-01-11', endDate: null }];
-      await yeartileDev.services.records.execute((transaction) =>
-        transaction.saveEdits('habits', [{ ...habit, archived, pauses }]),
-      );
-    },
-    { habitId: await findHabitId(page, 'Meditate'), archived: isArchived },
-  );
+  await updateHabits(page, 'Meditate', { archived: isArchived, pauses: [OPEN_PAUSE] });
   await openHabit(page, 'Meditate');
 }
 
@@ -55,8 +42,8 @@ const SEEDED_SCENES: Record<string, NonNullable<Scene['open']>> = {
   'detail-deleted': (page) => navigateTo(page, 'HabitDetail', { habitId: 'deleted' }),
   async 'detail-earlier-year'(page, t) {
     await openHabit(page, 'Read');
-    await pressButton(page, t('habitDetail.grid.previousYear'));
-    await pressButton(page, t('habitDetail.grid.previousYear'));
+    await pressButton(page, t('common.calendar.previousYear'));
+    await pressButton(page, t('common.calendar.previousYear'));
     await page.getByTestId('minimap').click();
   },
   async 'detail-history'(page) {

@@ -16,6 +16,15 @@ export const common = {
   increase: 'Increase',
   decrease: 'Decrease',
   saveFailed: "That couldn't be saved. Please try again.",
+  messageWithAction: '{{text}}. {{action}} is at the bottom of the screen.',
+  calendar: {
+    previousDay: 'Previous day',
+    nextDay: 'Next day',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    previousYear: 'Previous year',
+    nextYear: 'Next year',
+  },
   tabs: { today: 'Today', overview: 'Overview', settings: 'Settings' },
   startFailed: {
     title: "Your habits couldn't be opened",

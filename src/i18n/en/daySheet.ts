@@ -1,6 +1,4 @@
 export const daySheet = {
-  previousDay: 'Previous day',
-  nextDay: 'Next day',
   status: {
     future: 'Still to come',
     skipped: 'Skipped',

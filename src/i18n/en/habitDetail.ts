@@ -10,8 +10,6 @@ export const habitDetail = {
   },
   grid: {
     pastYear: 'Past year',
-    previousYear: 'Previous year',
-    nextYear: 'Next year',
     missed: 'Missed',
     less: 'Less',
     more: 'More',

@@ -1,7 +1,5 @@
 export const today = {
   addHabit: 'New habit',
-  previousDay: 'Previous day',
-  nextDay: 'Next day',
   backToToday: 'Back to today',
   share: '{{metCount}} of {{dueCount}} done',
   openHabit: 'Opens the year and the history',
@@ -20,6 +18,11 @@ export const today = {
     create: 'Create',
     ideas: 'Or start from an idea',
     import: 'Import from a backup or another app',
+  },
+  allArchived: {
+    title: 'Every habit is archived',
+    message: 'Their history is kept. Bring one back, or start something new.',
+    manage: 'See archived habits',
   },
   arriving: {
     title: 'Looking for your habits',

@@ -19,6 +19,15 @@ export const common: Translated<typeof english> = {
   increase: 'Aumentar',
   decrease: 'Reducir',
   saveFailed: 'No se pudo guardar. Inténtalo de nuevo.',
+  messageWithAction: '{{text}}. {{action}} está al final de la pantalla.',
+  calendar: {
+    previousDay: 'Día anterior',
+    nextDay: 'Día siguiente',
+    previousMonth: 'Mes anterior',
+    nextMonth: 'Mes siguiente',
+    previousYear: 'Año anterior',
+    nextYear: 'Año siguiente',
+  },
   tabs: { today: 'Hoy', overview: 'Resumen', settings: 'Ajustes' },
   startFailed: {
     title: 'No se pudieron abrir tus hábitos',

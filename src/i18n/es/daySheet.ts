@@ -2,8 +2,6 @@ import type { daySheet as english } from '../en/daySheet';
 import type { Translated } from '../translationTypes';
 
 export const daySheet: Translated<typeof english> = {
-  previousDay: 'Día anterior',
-  nextDay: 'Día siguiente',
   status: {
     future: 'Aún por llegar',
     skipped: 'Omitido',

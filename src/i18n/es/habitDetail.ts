@@ -13,8 +13,6 @@ export const habitDetail: Translated<typeof english> = {
   },
   grid: {
     pastYear: 'Último año',
-    previousYear: 'Año anterior',
-    nextYear: 'Año siguiente',
     missed: 'Sin cumplir',
     less: 'Menos',
     more: 'Más',

@@ -3,8 +3,6 @@ import type { Translated } from '../translationTypes';
 
 export const today: Translated<typeof english> = {
   addHabit: 'Nuevo hábito',
-  previousDay: 'Día anterior',
-  nextDay: 'Día siguiente',
   backToToday: 'Volver a hoy',
   share: '{{metCount}} de {{dueCount}} hechos',
   openHabit: 'Abre el año y el historial',
@@ -23,6 +21,11 @@ export const today: Translated<typeof english> = {
     create: 'Crear',
     ideas: 'O parte de una idea',
     import: 'Importar de una copia u otra app',
+  },
+  allArchived: {
+    title: 'Todos tus hábitos están archivados',
+    message: 'Su historial se conserva. Recupera alguno o empieza algo nuevo.',
+    manage: 'Ver hábitos archivados',
   },
   arriving: {
     title: 'Buscando tus hábitos',

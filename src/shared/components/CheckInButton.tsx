@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
-import type { ReactElement } from 'react';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { type ReactElement, useState } from 'react';
+import Animated, { useAnimatedStyle, withTiming, ZoomIn } from 'react-native-reanimated';
 
 import type { DayProgress } from '../../domain/dayProgress';
 import { getTapIncrement } from '../../domain/goals';
@@ -15,6 +15,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const SIZE = 48;
 const FILL_DURATION_MILLISECONDS = 180;
+const CHECK_ANIMATION = ZoomIn.duration(FILL_DURATION_MILLISECONDS);
 
 interface CheckInButtonProps {
   habit: Habit;
@@ -41,6 +42,8 @@ export function CheckInButton(props: CheckInButtonProps): ReactElement {
   const styles = useStyles();
   const localization = useLocalization();
   const palette = useHabitPalette(habit.colour);
+  // Holds an id, not a flag, since a list recycles the button for other habits.
+  const [completedHabitId, setCompletedHabitId] = useState<string | null>(null);
   const increment = getTapIncrement(goal.goalType);
 
   function handlePress() {
@@ -48,6 +51,7 @@ export function CheckInButton(props: CheckInButtonProps): ReactElement {
     void (reachesGoal
       ? Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)
       : Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light));
+    setCompletedHabitId(reachesGoal ? habit.id : null);
     onPress();
   }
 
@@ -83,7 +87,11 @@ export function CheckInButton(props: CheckInButtonProps): ReactElement {
           colour={palette.progress}
         />
       )}
-      {isMet && <Icon name="check-bold" size={24} colour={palette.onFill} />}
+      {isMet && (
+        <Animated.View entering={completedHabitId === habit.id ? CHECK_ANIMATION : undefined}>
+          <Icon name="check-bold" size={24} colour={palette.onFill} />
+        </Animated.View>
+      )}
       {!isMet && goal.goalType === 'once' && <Icon name="check" size={24} colour={palette.text} />}
       {!isMet && goal.goalType !== 'once' && (
         <Text variant="title" maxFontSizeMultiplier={FIXED_SIZE_FONT_SCALE}>

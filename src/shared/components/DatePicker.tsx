@@ -1,17 +1,24 @@
-import type { ReactElement } from 'react';
-import { DatePickerModal, en, es, registerTranslation } from 'react-native-paper-dates';
+import { clamp } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import {
   type DayIndex,
-  fromJsDate,
+  fromDateParts,
+  MAX_DATE,
+  MIN_DATE,
   toDateParts,
-  toJsDate,
+  toDayIndex,
   type Weekday,
 } from '../../domain/calendar';
 import { useLocalization } from '../../i18n/LocalizationContext';
-
-registerTranslation('en', en);
-registerTranslation('es', es);
+import { FIXED_SIZE_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { useIosAnnouncement } from '../announcements';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { MonthCalendar } from './MonthCalendar';
+import { PickerDialog } from './PickerDialog';
+import { Text } from './Text';
 
 interface DatePickerProps {
   isVisible: boolean;
@@ -24,30 +31,78 @@ interface DatePickerProps {
   onDismiss(): void;
 }
 
-const YEARS_BACK = 80;
-const YEARS_AHEAD = 5;
+const STEPS = {
+  previousYear: { icon: 'chevron-double-left', monthCount: -12 },
+  previousMonth: { icon: 'chevron-left', monthCount: -1 },
+  nextMonth: { icon: 'chevron-right', monthCount: 1 },
+  nextYear: { icon: 'chevron-double-right', monthCount: 12 },
+} as const;
 
-export function DatePicker(props: DatePickerProps): ReactElement {
-  const { isVisible, title, day, minDay, maxDay, firstWeekday, onConfirm, onDismiss } = props;
-  const { t, language } = useLocalization();
-  const { year } = toDateParts(day);
+function getMonthStartDay(day: DayIndex, monthOffset = 0): DayIndex {
+  const { year, month } = toDateParts(day);
+  return fromDateParts({ year, month: month + monthOffset, dayOfMonth: 1 });
+}
+
+function DatePickerDialog(props: DatePickerProps) {
+  const { title, day, firstWeekday, onConfirm, onDismiss } = props;
+  const { minDay = toDayIndex(MIN_DATE), maxDay = toDayIndex(MAX_DATE) } = props;
+  const { t, formatDay } = useLocalization();
+  const [monthStartDay, setMonthStartDay] = useState(getMonthStartDay(day));
+  const monthText = `${formatDay(monthStartDay, 'month')} ${toDateParts(monthStartDay).year}`;
+  useIosAnnouncement(monthText);
+
+  function renderStep(name: keyof typeof STEPS) {
+    const { icon, monthCount } = STEPS[name];
+    const targetDay = clamp(getMonthStartDay(monthStartDay, monthCount), minDay, maxDay);
+    return (
+      <IconButton
+        icon={icon}
+        label={t(`common.calendar.${name}`)}
+        isDisabled={getMonthStartDay(targetDay) === monthStartDay}
+        onPress={() => setMonthStartDay(getMonthStartDay(targetDay))}
+      />
+    );
+  }
+
   return (
-    <DatePickerModal
-      mode="single"
-      visible={isVisible}
-      locale={language}
-      label={title}
-      saveLabel={t('common.done')}
-      date={toJsDate(day)}
-      validRange={{
-        startDate: minDay === undefined ? undefined : toJsDate(minDay),
-        endDate: maxDay === undefined ? undefined : toJsDate(maxDay),
-      }}
-      startYear={year - YEARS_BACK}
-      endYear={year + YEARS_AHEAD}
-      startWeekOnMonday={firstWeekday === 1}
-      onConfirm={({ date }) => (date === undefined ? onDismiss() : onConfirm(fromJsDate(date)))}
-      onDismiss={onDismiss}
-    />
+    <PickerDialog title={title} onDismiss={onDismiss}>
+      <View style={styles.calendar}>
+        <View style={styles.steps}>
+          {renderStep('previousYear')}
+          {renderStep('previousMonth')}
+          <Text
+            variant="title"
+            isCentred
+            aria-live="polite"
+            maxFontSizeMultiplier={FIXED_SIZE_FONT_SCALE}
+            style={styles.month}
+          >
+            {monthText}
+          </Text>
+          {renderStep('nextMonth')}
+          {renderStep('nextYear')}
+        </View>
+        <MonthCalendar
+          monthStartDay={monthStartDay}
+          selectedDay={day}
+          selectableRange={{ firstDay: minDay, lastDay: maxDay }}
+          firstWeekday={firstWeekday}
+          onSelect={onConfirm}
+        />
+      </View>
+      <Button label={t('common.cancel')} variant="secondary" isCompact onPress={onDismiss} />
+    </PickerDialog>
   );
 }
+
+/** A month's calendar in a dialog. A tap on a day confirms it. */
+export function DatePicker(props: DatePickerProps): ReactElement | null {
+  return props.isVisible ? <DatePickerDialog {...props} /> : null;
+}
+
+const styles = StyleSheet.create({
+  // Seven 44 dp columns fit a 320 dp screen only by reaching into the dialog's padding.
+  calendar: { gap: SPACING.xs, marginHorizontal: -SPACING.md },
+  steps: { flexDirection: 'row', alignItems: 'center' },
+  month: { flex: 1 },
+});

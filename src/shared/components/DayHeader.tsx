@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type DayIndex, MAX_DATE, MIN_DATE, toDateParts, toDayIndex } from '../../domain/calendar';
 import { useLocalization } from '../../i18n/LocalizationContext';
 import { SPACING } from '../../theme/tokens';
+import { useIosAnnouncement } from '../announcements';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -18,17 +19,19 @@ interface DayHeaderProps {
 export function DayHeader({ day, today, subtitle, onChangeDay }: DayHeaderProps): ReactElement {
   const { t, formatDay } = useLocalization();
   const isCurrentYear = toDateParts(day).year === toDateParts(today).year;
+  const title = formatDay(day, isCurrentYear ? 'long' : 'shortWithYear');
+  useIosAnnouncement(`${title}, ${subtitle}`);
   return (
     <View style={styles.header}>
       <IconButton
         icon="chevron-left"
-        label={t('daySheet.previousDay')}
+        label={t('common.calendar.previousDay')}
         isDisabled={day <= toDayIndex(MIN_DATE)}
         onPress={() => onChangeDay(day - 1)}
       />
       <View aria-live="polite" style={styles.titles}>
         <Text role="heading" variant="header" isCentred>
-          {formatDay(day, isCurrentYear ? 'long' : 'shortWithYear')}
+          {title}
         </Text>
         <Text variant="caption" tone="secondaryText" isCentred>
           {subtitle}
@@ -36,7 +39,7 @@ export function DayHeader({ day, today, subtitle, onChangeDay }: DayHeaderProps)
       </View>
       <IconButton
         icon="chevron-right"
-        label={t('daySheet.nextDay')}
+        label={t('common.calendar.nextDay')}
         isDisabled={day >= toDayIndex(MAX_DATE)}
         onPress={() => onChangeDay(day + 1)}
       />

@@ -1,21 +1,33 @@
+import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/tokens';
+import { useIsNarrow } from './Screen';
 import { Text } from './Text';
 
 interface MetricsProps {
   items: readonly { value: string; label: string }[];
 }
 
-/** A row of figures with their labels. It wraps when they do not fit. */
+/** Values with more characters than this, taken together, fit a phone only in smaller type. */
+const MAX_LARGE_CHARACTER_COUNT = 20;
+
+/** Figures with their labels: side by side, or one to a line where the screen is narrow. */
 export function Metrics({ items }: MetricsProps): ReactElement {
+  const isNarrow = useIsNarrow();
+  const isLong = sumBy(items, ({ value }) => value.length) > MAX_LARGE_CHARACTER_COUNT;
   return (
-    <View style={styles.row}>
+    <View style={isNarrow ? styles.lines : styles.columns}>
       {items.map(({ value, label }) => (
-        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.item}>
-          <Text variant="metric">{value}</Text>
-          <Text variant="caption" tone="secondaryText">
+        <View
+          key={label}
+          accessible
+          aria-label={`${label}: ${value}`}
+          style={isNarrow ? styles.line : styles.column}
+        >
+          <Text variant={isNarrow || isLong ? 'header' : 'metric'}>{value}</Text>
+          <Text variant="caption" tone="secondaryText" style={isNarrow && styles.lineLabel}>
             {label}
           </Text>
         </View>
@@ -25,6 +37,9 @@ export function Metrics({ items }: MetricsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  item: { flexGrow: 1 },
+  columns: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: SPACING.md },
+  column: { flexGrow: 1, flexShrink: 1 },
+  lines: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
+  line: { flexDirection: 'row-reverse', alignItems: 'center', gap: SPACING.sm },
+  lineLabel: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColours } from '../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
+import { useIosAnnouncement } from '../announcements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,11 +27,18 @@ interface NoticeProps {
 export function Notice({ kind = 'info', icon, title, message, action }: NoticeProps): ReactElement {
   const colours = useColours();
   const { fill, tone } = KINDS[kind];
+  const isError = kind === 'error';
+  useIosAnnouncement(isError ? title : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colours[fill] }]}>
       <Icon name={icon ?? KINDS[kind].icon} size={20} colour={colours[tone]} />
       <View style={styles.texts}>
-        <Text role={kind === 'error' ? 'alert' : undefined} variant="action" tone={tone}>
+        <Text
+          role={isError ? 'alert' : undefined}
+          aria-live={isError ? 'polite' : 'off'}
+          variant="action"
+          tone={tone}
+        >
           {title}
         </Text>
         {message !== undefined && (

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '../../i18n/LocalizationContext';
 import { createThemedStyles } from '../../theme/ThemeProvider';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
+import { HEADER_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const MIN_REGULAR_WIDTH = 300;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -28,7 +30,12 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
       <IconButton icon={backIcon} label={backLabel} onPress={navigation.goBack} />
       <View style={styles.fill}>
         {title !== undefined && (
-          <Text role="heading" variant="header" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="header"
+            numberOfLines={1}
+            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+          >
             {title}
           </Text>
         )}
@@ -51,7 +58,13 @@ export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactEl
     <View style={styles.tabHeader}>
       <View style={styles.fill}>
         {overline}
-        <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text
+          role="heading"
+          variant="headline"
+          numberOfLines={1}
+          maxFontSizeMultiplier={HEADER_FONT_SCALE}
+          adjustsFontSizeToFit
+        >
           {title}
         </Text>
       </View>
@@ -105,6 +118,11 @@ export function useContentWidth(): number {
   const { width } = useSafeAreaFrame();
   const { left, right } = useSafeAreaInsets();
   return Math.min(width - left - right, MAX_CONTENT_WIDTH) - 2 * SPACING.lg;
+}
+
+/** Returns whether a small phone or large text leaves too little room for things side by side. */
+export function useIsNarrow(): boolean {
+  return useContentWidth() / useWindowDimensions().fontScale < MIN_REGULAR_WIDTH;
 }
 
 const useStyles = createThemedStyles((colours) => ({

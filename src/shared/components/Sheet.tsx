@@ -1,11 +1,12 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '../../i18n/LocalizationContext';
@@ -26,6 +27,15 @@ function Backdrop(props: BottomSheetBackdropProps) {
       style={[props.style, styles.backdrop]}
     />
   );
+}
+
+// The library's own background and handle are screen reader stops with English labels.
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
 }
 
 interface SheetProps {
@@ -55,11 +65,12 @@ export function Sheet({ onOpen, children }: SheetProps): ReactElement {
       // An accessible container would hide its content from screen readers.
       accessible={false}
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
     >
       <BottomSheetScrollView
+        onAccessibilityEscape={goBack}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       >
@@ -73,10 +84,17 @@ const useStyles = createThemedStyles((colours) => ({
   backdrop: { backgroundColor: colours.backdrop },
   background: {
     backgroundColor: colours.card,
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  handle: { width: 36, height: 4, backgroundColor: colours.missedSquare },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: SPACING.md,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colours.missedSquare,
+  },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
 }));

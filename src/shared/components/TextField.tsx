@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { createThemedStyles, useColours } from '../../theme/ThemeProvider';
 import { FONTS, RADIUS, SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { useIosAnnouncement } from '../announcements';
 import { Text } from './Text';
 
 interface TextFieldProps extends TextInputProps {
@@ -14,9 +15,10 @@ interface TextFieldProps extends TextInputProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useIosAnnouncement(message);
   if (message === undefined) return null;
   return (
-    <Text role="alert" variant="caption" tone="dangerText">
+    <Text role="alert" aria-live="polite" variant="caption" tone="dangerText">
       {message}
     </Text>
   );

@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getDayProgress } from '../../../domain/dayProgress';
-import { getRescueTarget } from '../../../domain/rescue';
 import type { Timeline } from '../../../domain/timeline';
 import { describeGoal, describeSchedule } from '../../../i18n/habitText';
 import { useLocalization } from '../../../i18n/LocalizationContext';
@@ -12,6 +11,7 @@ import { CheckInButton } from '../../../shared/components/CheckInButton';
 import { getHabitIcon } from '../../../shared/components/Icon';
 import { IconTile } from '../../../shared/components/IconTile';
 import { Text } from '../../../shared/components/Text';
+import { useAcceptedRescueTarget } from '../../../store/useAcceptedRescueTarget';
 import { useAppStore } from '../../../store/AppContext';
 import { SPACING } from '../../../theme/tokens';
 
@@ -25,9 +25,8 @@ export const HabitHeading = memo(function HabitHeading(props: {
   const navigation = useNavigation();
   const checkIn = useAppStore((state) => state.checkIn);
   const firstWeekday = useAppStore((state) => state.firstWeekday);
-  const isRescuing = useAppStore((state) => state.rescueDecisions.get(habitId) === 'accepted');
   const progress = getDayProgress(props.timeline, today);
-  const rescueTarget = isRescuing ? getRescueTarget(habit, progress.goal) : null;
+  const rescueTarget = useAcceptedRescueTarget(habitId);
   const isCheckbox = habit.mode === 'build' && habit.goalType === 'once';
   const captionParts = [
     !isCheckbox && describeGoal(localization, habit, habit),

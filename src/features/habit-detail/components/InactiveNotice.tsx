@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { type DayIndex, toDayIndex } from '../../../domain/calendar';
+import type { DayIndex } from '../../../domain/calendar';
 import { findPauseOn, resumeHabit, unarchiveHabit } from '../../../domain/pauses';
 import type { Habit } from '../../../domain/records';
+import { describePause } from '../../../i18n/habitText';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { changeHabits } from '../../../services/records/habitCommands';
 import { Notice } from '../../../shared/components/Notice';
@@ -16,7 +17,8 @@ export function InactiveNotice({
   habit: Habit;
   today: DayIndex;
 }): ReactElement | null {
-  const { t, formatDay } = useLocalization();
+  const localization = useLocalization();
+  const { t } = localization;
   const runCommand = useAppStore((state) => state.runCommand);
 
   if (habit.archived) {
@@ -38,11 +40,7 @@ export function InactiveNotice({
   return (
     <Notice
       icon="pause-circle-outline"
-      title={
-        pause.endDate === null
-          ? t('today.pausedIndefinitely')
-          : t('today.pausedUntil', { date: formatDay(toDayIndex(pause.endDate), 'dayMonth') })
-      }
+      title={describePause(localization, pause.endDate)}
       action={{
         label: t('today.resume'),
         onPress: () => void runCommand(changeHabits([habit.id], resumeHabit)),

@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DatePickerModal } from 'react-native-paper-dates';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildHabit, TODAY } from '../../../../test/support/builders';
 import { advanceTime, renderApp } from '../../../../test/support/renderApp';
@@ -62,10 +61,30 @@ describe('saving', () => {
     const editor = await openEditor({ draft: { name: 'Smoking', mode: 'quit' } });
     await editor.press('Start date');
     await editor.press(/Today$/);
-    const date = new Date(2026, 2, 3, 23, 59);
-    act(() => screen.UNSAFE_getByType(DatePickerModal.type).props.onConfirm({ date }));
+    await editor.press('Previous year');
+    await editor.press('Next month');
+    await editor.press('Next month');
+    await editor.press('Tuesday, 3 March 2026');
     await editor.save();
     expect(editor.listHabits()).toMatchObject([{ startDate: '2026-03-03' }]);
+  });
+
+  test('a start date after today cannot be chosen', async () => {
+    const editor = await openEditor({ draft: { name: 'Smoking', mode: 'quit' } });
+    await editor.press('Start date');
+    await editor.press(/Today$/);
+    expect(screen.getByRole('button', { name: 'Friday, 15 January 2027' })).toBeDisabled();
+  });
+
+  test('the calendar starts its weeks on Saturday when the setting says so', async () => {
+    const editor = await openEditor({
+      draft: { name: 'Smoking', mode: 'quit' },
+      settings: { weekStart: 'saturday' },
+    });
+    await editor.press('Start date');
+    await editor.press(/Today$/);
+    const secondWeek = within(screen.getAllByTestId('calendar-week')[1]);
+    expect(secondWeek.getAllByRole('button')[0]).toHaveAccessibleName('Saturday, 2 January 2027');
   });
 
   test('two quick taps create one habit', async () => {

@@ -1,13 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  type DayIndex,
-  MIN_DATE,
-  toDayIndex,
-  toLocalDate,
-  type Weekday,
-} from '../../../domain/calendar';
+import { type DayIndex, toDayIndex, toLocalDate, type Weekday } from '../../../domain/calendar';
 import { isPerWeek } from '../../../domain/goals';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { DatePicker } from '../../../shared/components/DatePicker';
@@ -69,7 +63,6 @@ export function MoreFields(props: MoreFieldsProps): ReactElement {
           isVisible
           title={t('editor.startDate.title')}
           day={startDay}
-          minDay={toDayIndex(MIN_DATE)}
           maxDay={today}
           firstWeekday={firstWeekday}
           onConfirm={(day) => {

@@ -1,16 +1,17 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
-import { Keyboard, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
-import { TimePicker } from 'react-native-paper-dates';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { en, es, registerTranslation, TimePicker } from 'react-native-paper-dates';
 
 import { MINUTES_PER_HOUR } from '../../../domain/calendar';
 import { toMinuteOfDay, toTimeText } from '../../../domain/localTime';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
-import { Text } from '../../../shared/components/Text';
-import { createThemedStyles } from '../../../theme/ThemeProvider';
-import { RADIUS, SPACING, TYPOGRAPHY } from '../../../theme/tokens';
+import { PickerDialog } from '../../../shared/components/PickerDialog';
+import { SPACING, TYPOGRAPHY } from '../../../theme/tokens';
+
+registerTranslation('en', en);
+registerTranslation('es', es);
 
 interface ReminderTimePickerProps {
   /** `HH:mm`. */
@@ -37,7 +38,6 @@ function resolveHours(change: PickerChange, previousHours: number, is24Hour: boo
 
 export function ReminderTimePicker(props: ReminderTimePickerProps): ReactElement {
   const { time, onConfirm, onDismiss } = props;
-  const styles = useStyles();
   const { t, language, deviceLocale } = useLocalization();
   const [minuteOfDay, setMinuteOfDay] = useState(toMinuteOfDay(time));
   const [focusedPart, setFocusedPart] = useState<PickerProps['focused']>('hours');
@@ -51,67 +51,50 @@ export function ReminderTimePicker(props: ReminderTimePickerProps): ReactElement
   }
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t('common.close')}
-        style={isTyping && styles.aboveKeyboard}
-        contentContainerStyle={styles.dialog}
-      >
-        <Text role="heading" variant="header">
-          {t('editor.reminders.pickerTitle')}
-        </Text>
-        <TimePicker
-          locale={language}
-          use24HourClock={deviceLocale.uses24HourClock}
-          inputType={isTyping ? 'keyboard' : 'picker'}
-          inputFontSize={TYPOGRAPHY.display.fontSize}
-          hours={hours}
-          minutes={minuteOfDay % MINUTES_PER_HOUR}
-          focused={focusedPart}
-          onFocusInput={setFocusedPart}
-          onChange={handleChange}
+    <PickerDialog
+      title={t('editor.reminders.pickerTitle')}
+      isTopAligned={isTyping}
+      onDismiss={onDismiss}
+    >
+      <TimePicker
+        locale={language}
+        use24HourClock={deviceLocale.uses24HourClock}
+        inputType={isTyping ? 'keyboard' : 'picker'}
+        inputFontSize={TYPOGRAPHY.display.fontSize}
+        hours={hours}
+        minutes={minuteOfDay % MINUTES_PER_HOUR}
+        focused={focusedPart}
+        onFocusInput={setFocusedPart}
+        onChange={handleChange}
+      />
+      <View style={styles.actions}>
+        <IconButton
+          icon={isTyping ? 'clock-outline' : 'keyboard-outline'}
+          label={t(isTyping ? 'editor.reminders.useClock' : 'editor.reminders.useKeyboard')}
+          onPress={() => {
+            Keyboard.dismiss();
+            setIsTyping(!isTyping);
+          }}
         />
-        <View style={styles.actions}>
-          <IconButton
-            icon={isTyping ? 'clock-outline' : 'keyboard-outline'}
-            label={t(isTyping ? 'editor.reminders.useClock' : 'editor.reminders.useKeyboard')}
-            onPress={() => {
-              Keyboard.dismiss();
-              setIsTyping(!isTyping);
-            }}
-          />
-          <Button
-            label={t('common.cancel')}
-            variant="secondary"
-            isCompact
-            onPress={onDismiss}
-            style={styles.action}
-          />
-          <Button
-            label={t('common.done')}
-            isCompact
-            onPress={() => onConfirm(toTimeText(minuteOfDay))}
-            style={styles.action}
-          />
-        </View>
-      </Modal>
-    </Portal>
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          isCompact
+          onPress={onDismiss}
+          style={styles.action}
+        />
+        <Button
+          label={t('common.done')}
+          isCompact
+          onPress={() => onConfirm(toTimeText(minuteOfDay))}
+          style={styles.action}
+        />
+      </View>
+    </PickerDialog>
   );
 }
 
-const useStyles = createThemedStyles((colours) => ({
-  aboveKeyboard: { justifyContent: 'flex-start', paddingTop: SPACING.xxl },
-  dialog: {
-    alignSelf: 'center',
-    gap: SPACING.lg,
-    padding: SPACING.lg,
-    borderRadius: RADIUS.sheet,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.card,
-  },
+const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },
-}));
+});

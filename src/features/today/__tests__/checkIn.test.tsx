@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildEntries, buildEntry, buildHabit, TODAY } from '../../../../test/support/builders';
 import { advanceTime, renderApp } from '../../../../test/support/renderApp';
@@ -54,6 +55,23 @@ test('Undo goes away after five seconds', async () => {
   await user.press(getButton('Add 1 to Water'));
   await advanceTime(5000);
   expect(screen.queryByText('Undo')).toBeNull();
+});
+
+test('Undo stays longer while a screen reader is on', async () => {
+  const { user } = await renderApp({ habits: [water] });
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  await user.press(getButton('Add 1 to Water'));
+  await advanceTime(20_000);
+  expect(screen.getByText('Undo')).toBeOnTheScreen();
+});
+
+test('VoiceOver is told the new progress and where Undo is', async () => {
+  const { user } = await renderApp({ habits: [water] });
+  await user.press(getButton('Add 1 to Water'));
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    'Water: 1/8 glasses. Undo is at the bottom of the screen.',
+    { queue: true },
+  );
 });
 
 test('a long press opens the exact-value entry', async () => {

@@ -51,6 +51,14 @@ test('an archived habit is not listed', async () => {
   expect(screen.queryByText('Meditate')).toBeNull();
 });
 
+test('Today leads to the archived habits when there are no others', async () => {
+  const { user, navigationRef } = await renderApp({
+    habits: [buildHabit({ startDate, archived: true, pauses: [openPause] })],
+  });
+  await user.press(screen.getByRole('button', { name: 'See archived habits' }));
+  expect(navigationRef.getCurrentRoute().name).toBe('ManageHabits');
+});
+
 test('a paused habit shows when its pause ends', async () => {
   await renderApp({
     habits: [buildHabit({ startDate, pauses: [{ ...openPause, endDate: '2027-01-20' }] })],

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { DayIndex } from '../../../domain/calendar';
 import { type DayProgress, getDayProgress } from '../../../domain/dayProgress';
 import type { Habit } from '../../../domain/records';
-import { getRescueTarget } from '../../../domain/rescue';
 import { describeDayProgress, describeStreak } from '../../../i18n/habitText';
 import type { Localization } from '../../../i18n/localization';
 import { useLocalization } from '../../../i18n/LocalizationContext';
@@ -17,6 +16,7 @@ import { useContentWidth } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { PastYearGrid } from '../../../shared/grid/PastYearGrid';
+import { useAcceptedRescueTarget } from '../../../store/useAcceptedRescueTarget';
 import { useAppStore, useHabitSummary } from '../../../store/AppContext';
 import { useColours, useHabitPalette } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
@@ -55,9 +55,7 @@ export const HabitCard = memo(function HabitCard(props: HabitCardProps): ReactEl
   const checkIn = useAppStore((state) => state.checkIn);
   const firstWeekday = useAppStore((state) => state.firstWeekday);
   const isCompact = useAppStore((state) => state.settings.todayLayout === 'compact');
-  const isRescueAccepted = useAppStore(
-    (state) => state.rescueDecisions.get(habitId) === 'accepted',
-  );
+  const acceptedRescueTarget = useAcceptedRescueTarget(habitId);
   const gridWidth = useContentWidth() - CARD_HORIZONTAL_INSET;
   if (summary === undefined) return null;
 
@@ -65,8 +63,7 @@ export const HabitCard = memo(function HabitCard(props: HabitCardProps): ReactEl
   const { habit, timeline, streaks } = summary;
   const isToday = pastDay === undefined;
   const progress = getDayProgress(timeline, pastDay ?? timeline.today);
-  const isRescuing = isToday && isRescueAccepted && progress.isDue && !progress.isMet;
-  const rescueTarget = isRescuing ? getRescueTarget(habit, progress.goal) : null;
+  const rescueTarget = isToday ? acceptedRescueTarget : null;
   const progressText = describeProgress(localization, habit, progress, { isToday, rescueTarget });
   const streakText = describeStreak(localization, habit, streaks.current);
   const openDetail = () => navigation.navigate('HabitDetail', { habitId });

@@ -10,6 +10,7 @@ import { Button } from '../../../shared/components/Button';
 import { Chip } from '../../../shared/components/Chip';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import type { IconName } from '../../../shared/components/Icon';
+import { IconTile } from '../../../shared/components/IconTile';
 import { Text } from '../../../shared/components/Text';
 import { GridIllustration } from '../../../shared/grid/GridIllustration';
 import { useAppStore } from '../../../store/AppContext';
@@ -49,8 +50,25 @@ export function NoHabits(): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
   const isAwaitingFirstPull = useAppStore((state) => state.sync.isAwaitingFirstPull);
+  const hasArchivedHabits = useAppStore((state) => state.summaries.length > 0);
   const openEditor = () => navigation.navigate('HabitEditor', {});
 
+  if (hasArchivedHabits) {
+    return (
+      <EmptyState
+        picture={<IconTile icon="archive-outline" colour={SWATCHES.slate} size={64} />}
+        title={t('today.allArchived.title')}
+        message={t('today.allArchived.message')}
+      >
+        <Button label={t('today.empty.create')} onPress={openEditor} />
+        <Button
+          label={t('today.allArchived.manage')}
+          variant="secondary"
+          onPress={() => navigation.navigate('ManageHabits')}
+        />
+      </EmptyState>
+    );
+  }
   if (isAwaitingFirstPull) {
     return (
       <EmptyState
@@ -63,38 +81,42 @@ export function NoHabits(): ReactElement {
     );
   }
   return (
-    <>
-      <EmptyState
-        picture={<GridIllustration columnCount={13} width={200} />}
-        title={t('today.empty.title')}
-        message={t('today.empty.message')}
-      >
-        <Button label={t('today.empty.create')} onPress={openEditor} />
-      </EmptyState>
-      <Text role="heading" variant="overline" tone="secondaryText" isCentred>
-        {t('today.empty.ideas')}
-      </Text>
-      <View style={styles.ideas}>
-        {listStarterIdeas(t).map((draft) => (
-          <Chip
-            key={draft.name}
-            label={draft.name}
-            icon={draft.icon}
-            iconColour={draft.colour}
-            onPress={() => navigation.navigate('HabitEditor', { draft })}
-          />
-        ))}
+    <View style={styles.centred}>
+      <View style={styles.group}>
+        <EmptyState
+          picture={<GridIllustration columnCount={13} width={200} />}
+          title={t('today.empty.title')}
+          message={t('today.empty.message')}
+        >
+          <Button label={t('today.empty.create')} onPress={openEditor} />
+        </EmptyState>
+        <Text role="heading" variant="overline" tone="secondaryText" isCentred>
+          {t('today.empty.ideas')}
+        </Text>
+        <View style={styles.ideas}>
+          {listStarterIdeas(t).map((draft) => (
+            <Chip
+              key={draft.name}
+              label={draft.name}
+              icon={draft.icon}
+              iconColour={draft.colour}
+              onPress={() => navigation.navigate('HabitEditor', { draft })}
+            />
+          ))}
+        </View>
+        <Button
+          label={t('today.empty.import')}
+          variant="link"
+          isCompact
+          onPress={() => navigation.navigate('Import')}
+        />
       </View>
-      <Button
-        label={t('today.empty.import')}
-        variant="link"
-        isCompact
-        onPress={() => navigation.navigate('Import')}
-      />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  centred: { flexGrow: 1, justifyContent: 'center' },
+  group: { gap: SPACING.md },
   ideas: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
 });

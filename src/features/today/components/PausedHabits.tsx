@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { toDayIndex } from '../../../domain/calendar';
 import { findPauseOn, resumeHabit } from '../../../domain/pauses';
+import { describePause } from '../../../i18n/habitText';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { changeHabits } from '../../../services/records/habitCommands';
 import { Button } from '../../../shared/components/Button';
@@ -36,14 +36,15 @@ export function PausedHeader({ habitIds }: { habitIds: string[] }): ReactElement
 }
 
 export function PausedHabitCard({ habitId }: { habitId: string }): ReactElement | null {
-  const { t, formatDay } = useLocalization();
+  const localization = useLocalization();
+  const { t } = localization;
   const navigation = useNavigation();
   const summary = useHabitSummary(habitId);
   const runCommand = useAppStore((state) => state.runCommand);
   if (summary === undefined) return null;
 
   const { habit, timeline } = summary;
-  const endDate = findPauseOn(habit, timeline.today)?.endDate;
+  const endDate = findPauseOn(habit, timeline.today)?.endDate ?? null;
   return (
     <Card style={[styles.row, styles.card]}>
       <Touchable
@@ -56,9 +57,7 @@ export function PausedHabitCard({ habitId }: { habitId: string }): ReactElement 
             {habit.name}
           </Text>
           <Text variant="caption" tone="secondaryText">
-            {endDate
-              ? t('today.pausedUntil', { date: formatDay(toDayIndex(endDate), 'dayMonth') })
-              : t('today.pausedIndefinitely')}
+            {describePause(localization, endDate)}
           </Text>
         </View>
       </Touchable>
