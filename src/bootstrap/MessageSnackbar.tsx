@@ -32,7 +32,7 @@ function useDismissTimer(message: Message, dismissMessage: () => void) {
   }, [message, dismissMessage]);
 }
 
-function VisibleSnackbar({ message }: { message: Message }) {
+function VisibleSnackbar({ message, bottomOffset }: { message: Message; bottomOffset: number }) {
   const { t } = useLocalization();
   const dismissMessage = useAppStore((state) => state.dismissMessage);
   // Paper ignores the reduced motion setting under a custom theme.
@@ -44,7 +44,11 @@ function VisibleSnackbar({ message }: { message: Message }) {
   }, [message, t]);
 
   return (
-    <Animated.View exiting={EXIT_ANIMATION} style={styles.layer}>
+    <Animated.View
+      testID="snackbar-layer"
+      exiting={EXIT_ANIMATION}
+      style={[styles.layer, { bottom: bottomOffset }]}
+    >
       <Snackbar
         visible
         duration={Number.POSITIVE_INFINITY}
@@ -62,14 +66,14 @@ function VisibleSnackbar({ message }: { message: Message }) {
   );
 }
 
-/** Shows the store's message at the bottom of its parent. */
-export function MessageSnackbar(): ReactElement | null {
+/** Shows the store's message `bottomOffset` above the bottom of the safe area. */
+export function MessageSnackbar({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
   const message = useAppStore((state) => state.message);
-  return message && <VisibleSnackbar message={message} />;
+  return message && <VisibleSnackbar message={message} bottomOffset={bottomOffset} />;
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  layer: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'box-none' },
   wrapper: { maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   snackbar: { borderRadius: RADIUS.input },
   action: { minHeight: MIN_TOUCH_SIZE },

@@ -3,6 +3,7 @@ export const habitDetail = {
   pause: 'Pause habit',
   currentStreak: 'Current streak',
   bestStreak: 'Best streak',
+  noRateYet: 'Soon',
   archived: {
     title: 'Archived',
     message: 'It is hidden from Today and sends no reminders. Its history is kept.',
@@ -11,6 +12,7 @@ export const habitDetail = {
   grid: {
     pastYear: 'Past year',
     missed: 'Missed',
+    skipped: 'Skipped or paused',
     less: 'Less',
     more: 'More',
     summary:

@@ -6,6 +6,7 @@ export const habitDetail: Translated<typeof english> = {
   pause: 'Pausar hábito',
   currentStreak: 'Racha actual',
   bestStreak: 'Mejor racha',
+  noRateYet: 'Pronto',
   archived: {
     title: 'Archivado',
     message: 'No aparece en Hoy ni envía recordatorios. Su historial se conserva.',
@@ -14,6 +15,7 @@ export const habitDetail: Translated<typeof english> = {
   grid: {
     pastYear: 'Último año',
     missed: 'Sin cumplir',
+    skipped: 'Omitido o en pausa',
     less: 'Menos',
     more: 'Más',
     summary:

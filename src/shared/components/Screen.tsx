@@ -5,7 +5,8 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { useLocalization } from '../../i18n/LocalizationContext';
 import { createThemedStyles } from '../../theme/ThemeProvider';
-import { HEADER_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
+import { HEADER_FONT_SCALE, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -54,21 +55,25 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.tabHeader}>
-      <View style={styles.fill}>
-        {overline}
-        <Text
-          role="heading"
-          variant="headline"
-          numberOfLines={1}
-          maxFontSizeMultiplier={HEADER_FONT_SCALE}
-          adjustsFontSizeToFit
-        >
-          {title}
-        </Text>
+      {isNarrow && overline}
+      <View style={styles.titleRow}>
+        <View style={styles.fill}>
+          {!isNarrow && overline}
+          <Text
+            role="heading"
+            variant="headline"
+            numberOfLines={1}
+            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+            adjustsFontSizeToFit
+          >
+            {title}
+          </Text>
+        </View>
+        {actions}
       </View>
-      {actions}
     </View>
   );
 }
@@ -107,7 +112,7 @@ export function Screen({
         ) : (
           children
         )}
-        {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </View>
     </View>
   );
@@ -136,13 +141,12 @@ const useStyles = createThemedStyles((colours) => ({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
   },
-  tabHeader: {
+  tabHeader: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  titleRow: {
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
   },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 }));

@@ -5,13 +5,17 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '../../i18n/LocalizationContext';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import { FooterHeightContext } from './Footer';
+
+/** A sheet ends in a row of buttons, which the snackbar must not cover. */
+const BUTTON_ROW_HEIGHT = 68;
 
 function Backdrop(props: BottomSheetBackdropProps) {
   const styles = useStyles();
@@ -50,6 +54,8 @@ export function Sheet({ onOpen, children }: SheetProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const setFooterHeight = use(FooterHeightContext);
+  useEffect(() => setFooterHeight(BUTTON_ROW_HEIGHT), [setFooterHeight]);
 
   function goBack() {
     if (navigation.isFocused()) navigation.goBack();
@@ -64,6 +70,8 @@ export function Sheet({ onOpen, children }: SheetProps): ReactElement {
       keyboardBlurBehavior="restore"
       // An accessible container would hide its content from screen readers.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}

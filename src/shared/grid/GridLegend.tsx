@@ -37,7 +37,7 @@ export function GridLegend({
       {squares.states.includes(Square.Skipped) && (
         <View style={styles.item}>
           <DaySquare {...squareProps} state={Square.Skipped} />
-          <Label>{t('daySheet.status.skipped')}</Label>
+          <Label>{t('habitDetail.grid.skipped')}</Label>
         </View>
       )}
       {squares.rescuedDays.length > 0 && (

@@ -10,6 +10,7 @@ import { Button } from '../../../shared/components/Button';
 import { CheckInButton } from '../../../shared/components/CheckInButton';
 import { getHabitIcon } from '../../../shared/components/Icon';
 import { IconTile } from '../../../shared/components/IconTile';
+import { useIsNarrow } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { useAcceptedRescueTarget } from '../../../store/useAcceptedRescueTarget';
 import { useAppStore } from '../../../store/AppContext';
@@ -23,6 +24,7 @@ export const HabitHeading = memo(function HabitHeading(props: {
   const habitId = habit.id;
   const localization = useLocalization();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const checkIn = useAppStore((state) => state.checkIn);
   const firstWeekday = useAppStore((state) => state.firstWeekday);
   const progress = getDayProgress(props.timeline, today);
@@ -37,9 +39,9 @@ export const HabitHeading = memo(function HabitHeading(props: {
   return (
     <>
       <View style={styles.row}>
-        <IconTile icon={getHabitIcon(habit)} colour={habit.colour} size={52} />
+        <IconTile icon={getHabitIcon(habit)} colour={habit.colour} size={isNarrow ? 44 : 52} />
         <View style={styles.texts}>
-          <Text role="heading" variant="metric">
+          <Text role="heading" variant={isNarrow ? 'header' : 'metric'}>
             {habit.name}
           </Text>
           <Text variant="caption" tone="secondaryText">

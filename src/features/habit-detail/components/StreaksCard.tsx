@@ -25,7 +25,7 @@ export const StreaksCard = memo(function StreaksCard(props: {
   const { secondaryText } = useColours();
   const rateText = statistics.hasEnoughData
     ? `${describeRate(localization, getRate(statistics))} ${TREND_ARROWS[statistics.trend.direction]}`
-    : describeRate(localization, null);
+    : t('habitDetail.noRateYet');
   const items = [
     {
       label: t('habitDetail.currentStreak'),

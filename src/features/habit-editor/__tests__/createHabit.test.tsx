@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildHabit, TODAY } from '../../../../test/support/builders';
 import { advanceTime, renderApp } from '../../../../test/support/renderApp';
@@ -85,6 +85,13 @@ describe('saving', () => {
     await editor.press(/Today$/);
     const secondWeek = within(screen.getAllByTestId('calendar-week')[1]);
     expect(secondWeek.getAllByRole('button')[0]).toHaveAccessibleName('Saturday, 2 January 2027');
+  });
+
+  test('a message stays above the Save button', async () => {
+    const editor = await openEditor({ draft: WATER });
+    fireEvent(screen.getByTestId('footer'), 'layout', { nativeEvent: { layout: { height: 68 } } });
+    act(() => editor.store.getState().showMessage({ text: 'Your 7-day trial has started' }));
+    expect(screen.getByTestId('snackbar-layer')).toHaveStyle({ bottom: 68 });
   });
 
   test('two quick taps create one habit', async () => {

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Footer } from '../../../shared/components/Footer';
 import { createThemedStyles } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
 
@@ -34,12 +35,13 @@ export function FormLayout({ scrollRef, footer, children }: FormLayoutProps): Re
         {children}
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View
+        <Footer
+          bottomSpacing={SPACING.sm}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}
+          style={styles.footer}
         >
           {footer}
-        </View>
+        </Footer>
       </KeyboardStickyView>
     </>
   );
@@ -53,9 +55,6 @@ const useStyles = createThemedStyles((colours) => ({
     paddingBottom: SPACING.sm,
   },
   footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colours.border,
     backgroundColor: colours.background,

@@ -49,7 +49,10 @@ function listStarterIdeas(t: TFunction): StarterIdea[] {
 export function NoHabits(): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
-  const isAwaitingFirstPull = useAppStore((state) => state.sync.isAwaitingFirstPull);
+  // Only a first-time subscriber gets a trial, so no habits are on their way.
+  const isAwaitingFirstPull = useAppStore(
+    (state) => state.sync.isAwaitingFirstPull && !state.hasJustStartedTrial,
+  );
   const hasArchivedHabits = useAppStore((state) => state.summaries.length > 0);
   const openEditor = () => navigation.navigate('HabitEditor', {});
 

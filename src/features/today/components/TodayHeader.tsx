@@ -30,7 +30,6 @@ export function TodayHeader({ day, hasHabits, onChangeDay }: TodayHeaderProps): 
   const isToday = day === today;
   const relativeTitle = [t('common.today'), t('common.yesterday')].at(today - day);
   const title = relativeTitle ?? upperFirst(formatWeekday(getWeekday(day), 'wide'));
-  const weekdayStyle = isNarrow ? 'short' : 'long';
 
   function renderDayButton(direction: 'left' | 'right', label: string, targetDay: DayIndex) {
     return (
@@ -55,7 +54,7 @@ export function TodayHeader({ day, hasHabits, onChangeDay }: TodayHeaderProps): 
       maxFontSizeMultiplier={HEADER_FONT_SCALE}
       aria-live="polite"
     >
-      {formatDay(day, relativeTitle === undefined ? 'dayMonth' : weekdayStyle)}
+      {formatDay(day, relativeTitle === undefined ? 'date' : 'long')}
     </Text>
   );
   // On a narrow screen, the longer title of a past day needs the ring's room.
