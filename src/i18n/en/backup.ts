@@ -35,6 +35,7 @@ export const backup = {
     reading: 'Reading the file…',
     unreadable: "This file can't be read",
     unopened: "It couldn't be opened. If it is in cloud storage, download it and try again.",
+    dateOrderQuestion: 'How are the dates written?',
     dayFirst: 'The day comes first',
     monthFirst: 'The month comes first',
     safetyBackup: 'Making a safety backup…',

@@ -38,6 +38,7 @@ export const backup: Translated<typeof english> = {
     reading: 'Leyendo el archivo…',
     unreadable: 'No se puede leer este archivo',
     unopened: 'No se pudo abrir. Si está en la nube, descárgalo e inténtalo de nuevo.',
+    dateOrderQuestion: '¿Cómo están escritas las fechas?',
     dayFirst: 'El día va primero',
     monthFirst: 'El mes va primero',
     safetyBackup: 'Creando una copia automática…',

@@ -83,7 +83,13 @@ describe('Import', () => {
     expect(screen.getByText('Line 2: “many” in “value” is not a valid amount.')).toBeOnTheScreen();
   });
 
-  test('asks for the order of day and month', async () => {
+  test('asks about ambiguous dates without calling the file unreadable', async () => {
+    await openFile('date,habit\n12/01/2027,Run');
+    expect(await screen.findByText('How are the dates written?')).toBeOnTheScreen();
+    expect(screen.queryByText("This file can't be read")).not.toBeOnTheScreen();
+  });
+
+  test('reads ambiguous dates in the chosen order', async () => {
     const app = await openFile('date,habit\n12/01/2027,Run');
     await pressButton(app, 'The day comes first');
     await pressButton(app, 'Merge into my habits');

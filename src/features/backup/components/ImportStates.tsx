@@ -22,34 +22,47 @@ const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export function ReadingState(): ReactElement {
   const { t } = useLocalization();
   return (
-    <EmptyState picture={<ActivityIndicator size="large" />} title={t('backup.import.reading')} />
+    <EmptyState
+      picture={<ActivityIndicator size="large" aria-label={t('common.loading')} />}
+      title={t('backup.import.reading')}
+    />
   );
 }
 
-interface UnreadableStateProps {
-  problem: ImportProblem | null;
-  onChooseDateOrder(dateOrder: DateOrder): void;
-}
-
-export function UnreadableState(props: UnreadableStateProps): ReactElement {
-  const { problem, onChooseDateOrder } = props;
+export function UnreadableState({ problem }: { problem: ImportProblem | null }): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
   return (
     <EmptyState
-      picture={<StatusTile icon="file-alert-outline" kind="bad" />}
+      picture={<StatusTile icon="file-alert-outline" kind="error" />}
       title={t('backup.import.unreadable')}
       message={problem ? describeImportProblem(localization, problem) : t('backup.import.unopened')}
+    />
+  );
+}
+
+interface DateOrderStateProps {
+  problem: ImportProblem;
+  onChoose(dateOrder: DateOrder): void;
+}
+
+export function DateOrderState({ problem, onChoose }: DateOrderStateProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  return (
+    <EmptyState
+      picture={<StatusTile icon="calendar-question" kind="neutral" />}
+      title={t('backup.import.dateOrderQuestion')}
+      message={describeImportProblem(localization, problem)}
     >
-      {problem?.type === 'ambiguousDate' &&
-        DATE_ORDERS.map((dateOrder) => (
-          <Button
-            key={dateOrder}
-            label={t(`backup.import.${dateOrder}`)}
-            variant="secondary"
-            onPress={() => onChooseDateOrder(dateOrder)}
-          />
-        ))}
+      {DATE_ORDERS.map((dateOrder) => (
+        <Button
+          key={dateOrder}
+          label={t(`backup.import.${dateOrder}`)}
+          variant="secondary"
+          onPress={() => onChoose(dateOrder)}
+        />
+      ))}
     </EmptyState>
   );
 }
@@ -72,13 +85,14 @@ export function ProgressState({ progress }: { progress: ImportProgress }): React
   const share = isSaving ? progress.share : 0;
   return (
     <EmptyState
-      picture={<StatusTile icon={isSaving ? 'tray-arrow-down' : 'history'} kind="good" />}
+      picture={<StatusTile icon={isSaving ? 'tray-arrow-down' : 'history'} kind="success" />}
       title={t(`backup.import.${progress.stage}`)}
       message={t('backup.import.keepOpen')}
     >
       <View style={styles.track}>
         <ProgressBar
           key={progress.stage}
+          aria-label={t(`backup.import.${progress.stage}`)}
           indeterminate={!isSaving}
           animatedValue={isSaving ? share : undefined}
           color={primary}
@@ -96,7 +110,7 @@ export function FailedState(): ReactElement {
   const { t } = useLocalization();
   return (
     <EmptyState
-      picture={<StatusTile icon="alert-circle-outline" kind="bad" />}
+      picture={<StatusTile icon="alert-circle-outline" kind="error" />}
       title={t('backup.import.failed')}
       message={t('backup.import.failedHint')}
     />
@@ -108,7 +122,7 @@ export function ResultState({ counts }: { counts: RecordCounts }): ReactElement 
   const hasChanges = counts.habitCount + counts.entryCount + counts.noteCount > 0;
   return (
     <EmptyState
-      picture={<StatusTile icon="check-bold" kind="good" />}
+      picture={<StatusTile icon="check-bold" kind="success" />}
       title={t(hasChanges ? 'backup.import.done' : 'backup.import.nothingNew')}
       message={t(hasChanges ? 'backup.import.doneHint' : 'backup.import.nothingNewHint')}
     >

@@ -4,7 +4,7 @@ import type { IconName } from '../../../shared/components/Icon';
 import { IconTile } from '../../../shared/components/IconTile';
 import { SWATCHES } from '../../../theme/tokens';
 
-const COLOURS = { good: SWATCHES.green, bad: SWATCHES.red, neutral: SWATCHES.slate };
+const COLOURS = { success: SWATCHES.green, error: SWATCHES.red, neutral: SWATCHES.slate };
 
 interface StatusTileProps {
   icon: IconName;

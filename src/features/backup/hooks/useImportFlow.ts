@@ -11,7 +11,8 @@ type ImportStep =
   | { type: 'choosing' }
   | { type: 'reading' }
   /** `problem` is null when the file could not even be opened. */
-  | { type: 'unreadable'; problem: ImportProblem | null; input: ImportInput | null }
+  | { type: 'unreadable'; problem: ImportProblem | null }
+  | { type: 'askingDateOrder'; problem: ImportProblem; input: ImportInput }
   | { type: 'previewing'; fileName: string; preview: ImportPreview }
   | { type: 'importing'; progress: ImportProgress }
   | { type: 'failed'; preview: ImportPreview; mode: ImportMode }
@@ -34,10 +35,10 @@ export function useImportFlow(safetyBackupName: string | undefined): ImportFlow 
   const isRunning = useRef(false);
 
   /** Ignores a second tap that arrives before the screen has changed. */
-  function runOnce(work: () => Promise<void>) {
+  function runOnce(task: () => Promise<void>) {
     if (isRunning.current) return;
     isRunning.current = true;
-    void work().finally(() => {
+    void task().finally(() => {
       isRunning.current = false;
     });
   }
@@ -54,7 +55,11 @@ export function useImportFlow(safetyBackupName: string | undefined): ImportFlow 
       } catch (error) {
         const problem = error instanceof ImportError ? error.problem : null;
         if (problem === null) reportError(error);
-        setStep({ type: 'unreadable', problem, input });
+        if (problem?.type === 'ambiguousDate' && input !== null) {
+          setStep({ type: 'askingDateOrder', problem, input });
+        } else {
+          setStep({ type: 'unreadable', problem });
+        }
       }
     });
   }

@@ -9,6 +9,7 @@ import { Screen, ScreenHeader } from '../../../shared/components/Screen';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { ChooserStep } from '../components/ChooserStep';
 import {
+  DateOrderState,
   FailedState,
   NoHabitsState,
   ProgressState,
@@ -53,12 +54,13 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
     case 'reading':
       return renderScreen(<ReadingState />);
     case 'unreadable':
+      return renderScreen(<UnreadableState problem={step.problem} />, otherFileButton);
+    case 'askingDateOrder':
       return renderScreen(
-        <UnreadableState
+        <DateOrderState
           problem={step.problem}
-          onChooseDateOrder={(dateOrder) => step.input && applyDateOrder(step.input, dateOrder)}
+          onChoose={(dateOrder) => applyDateOrder(step.input, dateOrder)}
         />,
-        otherFileButton,
       );
     case 'previewing':
       if (isEmpty(step.preview)) return renderScreen(<NoHabitsState />, otherFileButton);

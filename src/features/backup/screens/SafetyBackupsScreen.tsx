@@ -94,7 +94,7 @@ export function SafetyBackupsScreen({ navigation }: ScreenProps<'SafetyBackups'>
     if (isError) {
       return (
         <EmptyState
-          picture={<StatusTile icon="alert-circle-outline" kind="bad" />}
+          picture={<StatusTile icon="alert-circle-outline" kind="error" />}
           title={t('backup.safety.loadFailed')}
           message={t('backup.safety.loadFailedHint')}
         >
@@ -106,7 +106,7 @@ export function SafetyBackupsScreen({ navigation }: ScreenProps<'SafetyBackups'>
     if (backups.length === 0) {
       return (
         <EmptyState
-          picture={<StatusTile icon="history" kind="good" />}
+          picture={<StatusTile icon="history" kind="success" />}
           title={t('backup.safety.empty')}
           message={t('backup.safety.emptyHint')}
         />
