@@ -1,4 +1,4 @@
-import { Animated, Appearance, TextInput } from 'react-native';
+import { AccessibilityInfo, Animated, Appearance, TextInput } from 'react-native';
 
 function addFocusedInputGetter(): void {
   Object.assign(TextInput.State, {
@@ -28,6 +28,11 @@ function addColorSchemeSetter(): void {
   });
 }
 
+/** A browser cannot detect a screen reader, and react-native-web always reports one. */
+function disableScreenReaderDetection(): void {
+  Object.assign(AccessibilityInfo, { isScreenReaderEnabled: async () => false });
+}
+
 /** React Native Paper sets `useNativeDriver` on every platform, and a browser has no such driver. */
 function disableNativeAnimationDriver(): void {
   const { timing } = Animated;
@@ -42,5 +47,6 @@ export function completeReactNativeWeb(): void {
   addFocusedInputGetter();
   addTextInputNodeGetter();
   addColorSchemeSetter();
+  disableScreenReaderDetection();
   disableNativeAnimationDriver();
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { delay } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import { Platform } from 'react-native';
 
 import { createStoreBilling } from '../../src/services/billing/storeBilling';
@@ -38,6 +38,15 @@ it('choosing Monthly confirms the trial and opens an empty Today', async () => {
   expect(await screen.findByText('No habits yet')).toBeOnTheScreen();
   expect(screen.getByText('Your 7-day trial has started.')).toBeOnTheScreen();
   expect(store.getState().entitlement.status).toBe('trial');
+});
+
+it('a new trial shows the empty state without waiting for the first sync', async () => {
+  const loadCloudBackend = () => new Promise<never>(noop);
+  const { user } = await renderApp({ ownership: 'none', dependencies: { loadCloudBackend } });
+
+  await user.press(await screen.findByRole('button', { name: /^Try 7 days/ }));
+
+  expect(await screen.findByText('No habits yet')).toBeOnTheScreen();
 });
 
 describe('an install from before Pro was required', () => {

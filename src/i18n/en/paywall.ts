@@ -65,7 +65,7 @@ export const paywall = {
     unverified: {
       title: 'Your plan needs a check',
       message:
-        "The store hasn't confirmed it for 7 days. Go online and tap Restore: there's no need to buy again. Your history is kept.",
+        "The store hasn't confirmed it for 7 days. Your history is kept, and opens as soon as it does. There's no need to buy again.",
     },
     export: 'Export',
     exportHint: 'Save your history to a file, for free',

@@ -71,7 +71,7 @@ export const paywall: Translated<typeof english> = {
     unverified: {
       title: 'Hay que comprobar tu plan',
       message:
-        'La tienda lleva 7 días sin confirmarlo. Conéctate y toca Restaurar: no hace falta volver a comprar. Tu historial sigue aquí.',
+        'La tienda lleva 7 días sin confirmarlo. Yeartile se abrirá en cuanto lo haga, sin volver a comprar. Tu historial sigue aquí.',
     },
     export: 'Exportar',
     exportHint: 'Guarda tu historial en un archivo, gratis',

@@ -5,14 +5,7 @@ import type { Offering } from '../../../services/billing/billing';
 import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
 import { useAppStore } from '../../../store/AppContext';
-import type { Purchase } from '../hooks/usePurchase';
-
-const NOTICE_KINDS = {
-  cancelled: 'info',
-  refused: 'error',
-  failed: 'error',
-  pending: 'info',
-} as const;
+import { NOTICE_KINDS, type Purchase } from '../hooks/usePurchase';
 
 interface PurchaseButtonProps {
   purchase: Purchase;

@@ -5,6 +5,13 @@ import { useLocalization } from '../../../i18n/LocalizationContext';
 import { useAppStore } from '../../../store/AppContext';
 import type { PurchaseOutcome } from '../../../store/slices/entitlementSlice';
 
+export const NOTICE_KINDS = {
+  cancelled: 'info',
+  refused: 'error',
+  failed: 'error',
+  pending: 'info',
+} as const;
+
 export interface Purchase {
   /** Why the last purchase has not completed. */
   outcome: Exclude<PurchaseOutcome, 'purchased'> | null;
@@ -24,6 +31,8 @@ export function usePurchase(): Purchase {
       const outcome = await purchaseProduct(productId);
       if (outcome === null || outcome === 'purchased') return;
       setLastOutcome(outcome);
+      // An error notice announces itself.
+      if (NOTICE_KINDS[outcome] === 'error') return;
       AccessibilityInfo.announceForAccessibility(t(`paywall.outcome.${outcome}`));
     },
   };
