@@ -39,6 +39,4 @@ export const habit = {
     enterValue: 'Enter an exact value',
     recorded: '{{name}}: {{progress}}',
   },
-  gridSummary_one: '{{name}}: {{count, number}} full square',
-  gridSummary_other: '{{name}}: {{count, number}} full squares',
 } as const;

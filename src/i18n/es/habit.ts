@@ -42,6 +42,4 @@ export const habit: Translated<typeof english> = {
     enterValue: 'Introducir un valor exacto',
     recorded: '{{name}}: {{progress}}',
   },
-  gridSummary_one: '{{name}}: {{count, number}} casilla completa',
-  gridSummary_other: '{{name}}: {{count, number}} casillas completas',
 };

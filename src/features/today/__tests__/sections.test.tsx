@@ -24,6 +24,13 @@ test('a habit that is not due stays collapsed until its section is opened', asyn
   expect(screen.getByText('Meditate')).toBeOnTheScreen();
 });
 
+test('a habit that is not due asks for nothing today', async () => {
+  const habit = buildHabit({ scheduleType: 'weekdays', weekdays: [0], startDate });
+  const { user } = await renderApp({ habits: [habit] });
+  await user.press(screen.getByText('Not due today · 1'));
+  expect(screen.getByText('Rest day')).toBeOnTheScreen();
+});
+
 test('a Sunday-only habit is due on the Sunday that DST ends in New York', async () => {
   const habit = buildHabit({ scheduleType: 'weekdays', weekdays: [0], startDate });
   await renderApp({ habits: [habit], timeZone: 'America/New_York', localTime: '2027-11-07T23:30' });

@@ -10,8 +10,7 @@ import type { Localization } from '../../../i18n/localization';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { Card, CARD_HORIZONTAL_INSET } from '../../../shared/components/Card';
 import { CheckInButton } from '../../../shared/components/CheckInButton';
-import { getHabitIcon, Icon } from '../../../shared/components/Icon';
-import { IconTile } from '../../../shared/components/IconTile';
+import { Icon } from '../../../shared/components/Icon';
 import { useContentWidth } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
@@ -20,6 +19,7 @@ import { useAcceptedRescueTarget } from '../../../store/useAcceptedRescueTarget'
 import { useAppStore, useHabitSummary } from '../../../store/AppContext';
 import { useColours, useHabitPalette } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
+import { HabitLink } from './HabitLink';
 
 interface HabitCardProps {
   habitId: string;
@@ -40,6 +40,8 @@ function describeProgress(
     const text = describeDayProgress(localization, habit, rescueProgress, isToday);
     return t('today.rescue.progress', { progress: text });
   }
+  const isRestDay = week === null && !progress.isDue && !progress.isPaused && !isSkipped;
+  if (isRestDay && progress.value === 0) return t('daySheet.status.notDue');
   const dayText = describeDayProgress(localization, habit, progress, isToday);
   if (isRescued) return `${dayText} · ${t('habit.progress.rescued')}`;
   if (week === null || isSkipped) return dayText;
@@ -71,25 +73,17 @@ export const HabitCard = memo(function HabitCard(props: HabitCardProps): ReactEl
   return (
     <Card style={isCompact ? styles.compactCard : styles.card}>
       <View style={styles.row}>
-        <Touchable
-          aria-label={`${habit.name}, ${progressText}, ${t('habit.currentStreak', { streak: streakText })}`}
-          accessibilityHint={t('today.openHabit')}
-          onPress={openDetail}
-          style={[styles.row, styles.fill]}
+        <HabitLink
+          habit={habit}
+          spokenStatus={`${progressText}, ${t('habit.currentStreak', { streak: streakText })}`}
         >
-          <IconTile icon={getHabitIcon(habit)} colour={habit.colour} />
-          <View style={styles.fill}>
-            <Text variant="title" numberOfLines={2}>
-              {habit.name}
+          <View style={styles.captions}>
+            <Text variant="caption" tone="secondaryText" isTabular>
+              {progressText}
             </Text>
-            <View style={styles.captions}>
-              <Text variant="caption" tone="secondaryText" isTabular>
-                {progressText}
-              </Text>
-              <Streak text={streakText} colour={habit.colour} isRunning={streaks.current > 0} />
-            </View>
+            <Streak text={streakText} colour={habit.colour} isRunning={streaks.current > 0} />
           </View>
-        </Touchable>
+        </HabitLink>
         <CheckInButton
           habit={habit}
           progress={progress}
@@ -126,7 +120,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingTop: SPACING.md + 2 },
   compactCard: { paddingVertical: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  fill: { flex: 1 },
   captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginTop: 1 },
   streak: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DayIndex } from '../../../domain/calendar';
 import { useLocalization } from '../../../i18n/LocalizationContext';
+import { Card } from '../../../shared/components/Card';
+import { EmptyState } from '../../../shared/components/EmptyState';
 import { Icon } from '../../../shared/components/Icon';
-import { Notice } from '../../../shared/components/Notice';
+import { IconTile } from '../../../shared/components/IconTile';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { useDerivedState } from '../../../store/AppContext';
 import { useColours } from '../../../theme/ThemeProvider';
-import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING, SWATCHES } from '../../../theme/tokens';
 import { buildTodayRows, sectionHabits, type TodayRow } from '../todayRows';
 import { HabitCard } from './HabitCard';
 import { PausedHabitCard, PausedHeader } from './PausedHabits';
@@ -61,12 +63,13 @@ export function HabitList({ pastDay }: { pastDay: DayIndex | undefined }): React
         return <PausedHeader habitIds={sections.paused} />;
       case 'restDay':
         return (
-          <Notice
-            kind="success"
-            icon="coffee-outline"
-            title={t('today.restDay.title')}
-            message={t('today.restDay.message')}
-          />
+          <Card>
+            <EmptyState
+              picture={<IconTile icon="coffee-outline" colour={SWATCHES.green} size={64} />}
+              title={t('today.restDay.title')}
+              message={t('today.restDay.message')}
+            />
+          </Card>
         );
       case 'notDueHeader':
         return (

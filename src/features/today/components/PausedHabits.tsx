@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,12 +7,13 @@ import { useLocalization } from '../../../i18n/LocalizationContext';
 import { changeHabits } from '../../../services/records/habitCommands';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
-import { getHabitIcon } from '../../../shared/components/Icon';
-import { IconTile } from '../../../shared/components/IconTile';
+import { IconButton } from '../../../shared/components/IconButton';
+import { useIsNarrow } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
 import { useAppStore, useHabitSummary } from '../../../store/AppContext';
+import { useColours } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
+import { HabitLink } from './HabitLink';
 
 export function PausedHeader({ habitIds }: { habitIds: string[] }): ReactElement {
   const { t } = useLocalization();
@@ -38,36 +38,42 @@ export function PausedHeader({ habitIds }: { habitIds: string[] }): ReactElement
 export function PausedHabitCard({ habitId }: { habitId: string }): ReactElement | null {
   const localization = useLocalization();
   const { t } = localization;
-  const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
+  const { subtleFill } = useColours();
   const summary = useHabitSummary(habitId);
   const runCommand = useAppStore((state) => state.runCommand);
   if (summary === undefined) return null;
 
   const { habit, timeline } = summary;
-  const endDate = findPauseOn(habit, timeline.today)?.endDate ?? null;
+  const pauseText = describePause(
+    localization,
+    findPauseOn(habit, timeline.today)?.endDate ?? null,
+  );
+  const resumeLabel = t('today.resumeHabit', { name: habit.name });
+  const resume = () => void runCommand(changeHabits([habitId], resumeHabit));
   return (
-    <Card style={[styles.row, styles.card]}>
-      <Touchable
-        onPress={() => navigation.navigate('HabitDetail', { habitId })}
-        style={[styles.row, styles.fill]}
-      >
-        <IconTile icon={getHabitIcon(habit)} colour={habit.colour} />
-        <View style={styles.fill}>
-          <Text variant="title" numberOfLines={2}>
-            {habit.name}
-          </Text>
-          <Text variant="caption" tone="secondaryText">
-            {describePause(localization, endDate)}
-          </Text>
-        </View>
-      </Touchable>
-      <Button
-        label={t('today.resume')}
-        accessibilityLabel={t('today.resumeHabit', { name: habit.name })}
-        variant="secondary"
-        isCompact
-        onPress={() => void runCommand(changeHabits([habitId], resumeHabit))}
-      />
+    <Card style={styles.card}>
+      <HabitLink habit={habit} spokenStatus={pauseText}>
+        <Text variant="caption" tone="secondaryText">
+          {pauseText}
+        </Text>
+      </HabitLink>
+      {isNarrow ? (
+        <IconButton
+          icon="play"
+          label={resumeLabel}
+          backgroundColour={subtleFill}
+          onPress={resume}
+        />
+      ) : (
+        <Button
+          label={t('today.resume')}
+          accessibilityLabel={resumeLabel}
+          variant="secondary"
+          isCompact
+          onPress={resume}
+        />
+      )}
     </Card>
   );
 }
@@ -81,7 +87,10 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xs,
     marginBottom: -SPACING.sm,
   },
-  card: { paddingVertical: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  fill: { flex: 1 },
+  card: {
+    paddingVertical: SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
 });

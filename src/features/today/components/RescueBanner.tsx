@@ -9,6 +9,7 @@ import { decideRescue } from '../../../services/records/dayCommands';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
+import { useIsNarrow } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { useAppStore, useDerivedState } from '../../../store/AppContext';
 import type { AppState } from '../../../store/types';
@@ -66,13 +67,14 @@ function RescueOffer({ habit, rescueTarget, streak }: Offer) {
 function RescueCard({ offers, colour }: { offers: Offer[]; colour: string }) {
   const { t } = useLocalization();
   const palette = useHabitPalette(colour);
+  const isNarrow = useIsNarrow();
   const weekday = useAppStore((state) => getWeekday(state.today));
   return (
     <Card
       aria-live="polite"
       style={[styles.card, { backgroundColor: palette.tint, borderColor: palette.progress }]}
     >
-      <Icon name="lifebuoy" colour={palette.text} />
+      {!isNarrow && <Icon name="lifebuoy" colour={palette.text} />}
       <View style={styles.content}>
         <Text role="heading" variant="title">
           {t(`today.rescue.titles.weekday${weekday}`)}
