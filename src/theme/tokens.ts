@@ -98,8 +98,8 @@ export const DISABLED_OPACITY = 0.35;
 /** The font scale limit of text inside a drawing of fixed size, such as the ring. */
 export const FIXED_SIZE_FONT_SCALE = 1.2;
 
-/** The font scale limit of a header, which stays on screen and has one line. */
-export const HEADER_FONT_SCALE = 1.4;
+/** The font scale limit of text that cannot grow wider, such as a header or a segment. */
+export const FIXED_WIDTH_FONT_SCALE = 1.4;
 
 export const FONTS = {
   regular: 'Inter_400Regular',

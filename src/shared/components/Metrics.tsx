@@ -26,7 +26,12 @@ export function Metrics({ items }: MetricsProps): ReactElement {
           aria-label={`${label}: ${value}`}
           style={isNarrow ? styles.line : styles.column}
         >
-          <Text variant={isNarrow || isLong ? 'header' : 'metric'}>{value}</Text>
+          <Text
+            variant={isNarrow || isLong ? 'header' : 'metric'}
+            style={isNarrow && styles.lineValue}
+          >
+            {value}
+          </Text>
           <Text variant="caption" tone="secondaryText" style={isNarrow && styles.lineLabel}>
             {label}
           </Text>
@@ -41,5 +46,6 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1, flexShrink: 1 },
   lines: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
   line: { flexDirection: 'row-reverse', alignItems: 'center', gap: SPACING.sm },
+  lineValue: { maxWidth: '65%', textAlign: 'right' },
   lineLabel: { flex: 1 },
 });

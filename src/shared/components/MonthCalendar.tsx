@@ -63,7 +63,14 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
     <View>
       <View aria-hidden style={styles.row}>
         {listWeekdays(firstWeekday).map((weekday) => (
-          <Text key={weekday} variant="small" tone="secondaryText" isCentred style={styles.weekday}>
+          <Text
+            key={weekday}
+            variant="small"
+            tone="secondaryText"
+            isCentred
+            maxFontSizeMultiplier={FIXED_SIZE_FONT_SCALE}
+            style={styles.weekday}
+          >
             {formatWeekday(weekday, 'narrow')}
           </Text>
         ))}

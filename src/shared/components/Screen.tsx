@@ -5,7 +5,12 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { useLocalization } from '../../i18n/LocalizationContext';
 import { createThemedStyles } from '../../theme/ThemeProvider';
-import { HEADER_FONT_SCALE, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import {
+  FIXED_WIDTH_FONT_SCALE,
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
+  SPACING,
+} from '../../theme/tokens';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -35,7 +40,7 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
             role="heading"
             variant="header"
             numberOfLines={1}
-            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
           >
             {title}
           </Text>
@@ -66,7 +71,7 @@ export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactEl
             role="heading"
             variant="headline"
             numberOfLines={1}
-            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
             adjustsFontSizeToFit
           >
             {title}

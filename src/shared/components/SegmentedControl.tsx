@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/ThemeProvider';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
+import { FIXED_WIDTH_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -33,7 +33,12 @@ export function SegmentedControl<Value extends string>(
             onPress={() => props.onChange(value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text variant="label" tone={isSelected ? 'text' : 'secondaryText'} isCentred>
+            <Text
+              variant="label"
+              tone={isSelected ? 'text' : 'secondaryText'}
+              isCentred
+              maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
+            >
               {label}
             </Text>
           </Touchable>

@@ -33,7 +33,7 @@ export const YearCard = memo(function YearCard(props: YearCardProps): ReactEleme
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <Text role="heading" variant="title" aria-live="polite">
+        <Text role="heading" variant="title" aria-live="polite" style={styles.title}>
           {title}
         </Text>
         <YearSwitcher selection={selection} />
@@ -54,6 +54,7 @@ export const YearCard = memo(function YearCard(props: YearCardProps): ReactEleme
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs },
+  title: { flexShrink: 1 },
   heading: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

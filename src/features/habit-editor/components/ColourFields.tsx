@@ -70,6 +70,7 @@ export function ColourFields({ draft, onChange }: DraftFields): ReactElement {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.xs,

@@ -13,7 +13,7 @@ import { Card } from '../../../shared/components/Card';
 import { Text } from '../../../shared/components/Text';
 import { useAppStore } from '../../../store/AppContext';
 import { useHabitPalette } from '../../../theme/ThemeProvider';
-import { RADIUS, SPACING } from '../../../theme/tokens';
+import { FIXED_SIZE_FONT_SCALE, RADIUS, SPACING } from '../../../theme/tokens';
 
 const MAX_BAR_HEIGHT = 88;
 const MIN_BAR_HEIGHT = 4;
@@ -71,6 +71,7 @@ export function WeekdayCard({ summary }: { summary: HabitSummary }): ReactElemen
             variant: isWeakest ? 'badge' : 'small',
             tone: isWeakest ? 'text' : 'secondaryText',
             numberOfLines: 1,
+            maxFontSizeMultiplier: FIXED_SIZE_FONT_SCALE,
             adjustsFontSizeToFit: true,
           } as const;
           const height = Math.max((share ?? 0) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);

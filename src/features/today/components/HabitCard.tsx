@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DayIndex } from '../../../domain/calendar';
 import { type DayProgress, getDayProgress } from '../../../domain/dayProgress';
-import type { Habit } from '../../../domain/records';
+import { getDayStatus } from '../../../domain/dayStatus';
+import type { Timeline } from '../../../domain/timeline';
 import { describeDayProgress, describeStreak } from '../../../i18n/habitText';
 import type { Localization } from '../../../i18n/localization';
 import { useLocalization } from '../../../i18n/LocalizationContext';
@@ -29,19 +30,21 @@ interface HabitCardProps {
 
 function describeProgress(
   localization: Localization,
-  habit: Habit,
+  timeline: Timeline,
   progress: DayProgress,
   { isToday, rescueTarget }: { isToday: boolean; rescueTarget: number | null },
 ): string {
   const { t } = localization;
+  const { habit } = timeline;
   const { goal, week, isRescued, isSkipped } = progress;
   if (rescueTarget !== null) {
     const rescueProgress = { ...progress, goal: { ...goal, target: rescueTarget } };
     const text = describeDayProgress(localization, habit, rescueProgress, isToday);
     return t('today.rescue.progress', { progress: text });
   }
-  const isRestDay = week === null && !progress.isDue && !progress.isPaused && !isSkipped;
-  if (isRestDay && progress.value === 0) return t('daySheet.status.notDue');
+  const status = getDayStatus(timeline, progress.day);
+  const isOffSchedule = week === null && (status === 'notDue' || status === 'beforeStart');
+  if (isOffSchedule && progress.value === 0) return t(`daySheet.status.${status}`);
   const dayText = describeDayProgress(localization, habit, progress, isToday);
   if (isRescued) return `${dayText} · ${t('habit.progress.rescued')}`;
   if (week === null || isSkipped) return dayText;
@@ -66,7 +69,10 @@ export const HabitCard = memo(function HabitCard(props: HabitCardProps): ReactEl
   const isToday = pastDay === undefined;
   const progress = getDayProgress(timeline, pastDay ?? timeline.today);
   const rescueTarget = isToday ? acceptedRescueTarget : null;
-  const progressText = describeProgress(localization, habit, progress, { isToday, rescueTarget });
+  const progressText = describeProgress(localization, timeline, progress, {
+    isToday,
+    rescueTarget,
+  });
   const streakText = describeStreak(localization, habit, streaks.current);
   const openDetail = () => navigation.navigate('HabitDetail', { habitId });
 

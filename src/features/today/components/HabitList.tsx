@@ -33,7 +33,7 @@ function NotDueHeader({ title, habitCount, isExpanded, onPress }: NotDueHeaderPr
   const { secondaryText } = useColours();
   return (
     <Touchable aria-expanded={isExpanded} onPress={onPress} style={styles.sectionHeader}>
-      <Text variant="overline" tone="secondaryText">
+      <Text variant="overline" tone="secondaryText" style={styles.sectionTitle}>
         {title} · {habitCount}
       </Text>
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} colour={secondaryText} />
@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
     paddingBottom: SNACKBAR_CLEARANCE,
   },
   row: { paddingBottom: SPACING.md },
+  sectionTitle: { flexShrink: 1 },
   sectionHeader: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
   header: {
     minHeight: SPACING.xxl,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingLeft: SPACING.xs,

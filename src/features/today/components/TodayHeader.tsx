@@ -12,7 +12,7 @@ import { TabHeader, useIsNarrow } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { useAppStore } from '../../../store/AppContext';
 import { useColours } from '../../../theme/ThemeProvider';
-import { HEADER_FONT_SCALE, SPACING } from '../../../theme/tokens';
+import { FIXED_WIDTH_FONT_SCALE, SPACING } from '../../../theme/tokens';
 import { DayRing } from './DayRing';
 
 interface TodayHeaderProps {
@@ -51,7 +51,7 @@ export function TodayHeader({ day, hasHabits, onChangeDay }: TodayHeaderProps): 
       variant="caption"
       tone="secondaryText"
       numberOfLines={1}
-      maxFontSizeMultiplier={HEADER_FONT_SCALE}
+      maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
       aria-live="polite"
     >
       {formatDay(day, relativeTitle === undefined ? 'date' : 'long')}
