@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import Animated, { FadeOut, useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '../i18n/LocalizationContext';
 import { useAppStore } from '../store/AppContext';
@@ -34,6 +35,7 @@ function useDismissTimer(message: Message, dismissMessage: () => void) {
 
 function VisibleSnackbar({ message, bottomOffset }: { message: Message; bottomOffset: number }) {
   const { t } = useLocalization();
+  const insets = useSafeAreaInsets();
   const dismissMessage = useAppStore((state) => state.dismissMessage);
   // Paper ignores the reduced motion setting under a custom theme.
   const animationScale = useReducedMotion() ? 0 : 1;
@@ -47,7 +49,7 @@ function VisibleSnackbar({ message, bottomOffset }: { message: Message; bottomOf
     <Animated.View
       testID="snackbar-layer"
       exiting={EXIT_ANIMATION}
-      style={[styles.layer, { bottom: bottomOffset }]}
+      style={[styles.layer, { bottom: insets.bottom + bottomOffset }]}
     >
       <Snackbar
         visible
@@ -73,8 +75,9 @@ export function MessageSnackbar({ bottomOffset }: { bottomOffset: number }): Rea
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'box-none' },
-  wrapper: { maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  layer: { position: 'absolute', width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  // The layer is only as high as the snackbar, so that it takes no tap meant for the screen.
+  wrapper: { position: 'relative', paddingBottom: 0 },
   snackbar: { borderRadius: RADIUS.input },
   action: { minHeight: MIN_TOUCH_SIZE },
 });
