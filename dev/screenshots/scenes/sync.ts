@@ -102,6 +102,12 @@ export const scenes: Scene[] = [
   ]),
   createScene('expired', [], { hasCloud: true, ownership: 'expired' }),
   createScene('not-configured', [], {}),
+  { name: 'sync-invitation-empty', open: holdStatus({ kind: 'off', reason: 'notAuthorized' }) },
+  {
+    name: 'sync-invitation-today',
+    seed: 'realisticYear',
+    open: holdStatus({ kind: 'off', reason: 'notAuthorized' }),
+  },
   {
     name: 'sync-first-pull-today',
     open: holdStatus({ kind: 'syncing', progress: null }, { isAwaitingFirstPull: true }),

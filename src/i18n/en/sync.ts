@@ -45,6 +45,11 @@ export const sync = {
       'This device is no longer connected, usually because the cloud data was deleted on another one. Your habits are still here.',
   },
   turnOn: 'Turn on sync',
+  invitation: {
+    message: 'Use your Google account to keep your habits on all your Android devices.',
+    accept: 'Set up sync',
+    decline: 'No thanks',
+  },
   switchTitle: 'Sync this device',
   switchSubtitle: 'Uses your {{account}}',
   changeAccount: 'Use another Google account',

@@ -52,6 +52,11 @@ export const sync: Translated<typeof english> = {
       'Este dispositivo ya no está conectado, normalmente porque los datos de la nube se eliminaron desde otro. Tus hábitos siguen aquí.',
   },
   turnOn: 'Activar la sincronización',
+  invitation: {
+    message: 'Usa tu cuenta de Google para tener tus hábitos en todos tus dispositivos Android.',
+    accept: 'Configurar',
+    decline: 'No, gracias',
+  },
   switchTitle: 'Sincronizar este dispositivo',
   switchSubtitle: 'Usa tu {{account}}',
   changeAccount: 'Usar otra cuenta de Google',

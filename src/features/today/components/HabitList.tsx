@@ -17,6 +17,7 @@ import { buildTodayRows, sectionHabits, type TodayRow } from '../todayRows';
 import { HabitCard } from './HabitCard';
 import { PausedHabitCard, PausedHeader } from './PausedHabits';
 import { RescueBanner } from './RescueBanner';
+import { SyncInvitation } from './SyncInvitation';
 import { TimerBanner } from './TimerBanner';
 
 /** Lets the last card scroll clear of the Undo snackbar. */
@@ -93,6 +94,7 @@ export function HabitList({ pastDay }: { pastDay: DayIndex | undefined }): React
         <>
           <TimerBanner />
           {pastDay === undefined && <RescueBanner />}
+          <SyncInvitation />
         </>
       }
       maintainVisibleContentPosition={{ disabled: true }}

@@ -4,6 +4,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { useAppStore } from '../../../store/AppContext';
 import { HabitList } from '../components/HabitList';
 import { NoHabits } from '../components/NoHabits';
+import { SyncInvitation } from '../components/SyncInvitation';
 import { TodayHeader } from '../components/TodayHeader';
 import { usePastDay } from '../usePastDay';
 
@@ -16,6 +17,7 @@ export function TodayScreen(): ReactElement {
   const header = <TodayHeader day={day} hasHabits={hasHabits} onChangeDay={showDay} />;
   return (
     <Screen header={header} isScrollable={!hasHabits}>
+      {!hasHabits && <SyncInvitation />}
       {hasHabits ? <HabitList pastDay={pastDay} /> : <NoHabits />}
     </Screen>
   );
