@@ -41,7 +41,9 @@ async function startEmulatorsIfInstalled(): Promise<Emulators | null> {
 runScript(async () => {
   const host = options.lan ? findLanAddress() : EMULATOR_HOST;
   const emulators = await startEmulatorsIfInstalled();
-  console.log(`\nBrowser preview: http://localhost:${options.port}`);
+  console.log(
+    `\nBrowser preview: http://localhost:${options.port} (the first load takes a minute)`,
+  );
   console.log('Phone or simulator: open the build from `npm run ios` or `npm run android`.\n');
   try {
     const hostOption = options.lan ? '--lan' : '--localhost';
