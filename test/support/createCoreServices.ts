@@ -7,7 +7,7 @@ import { createDatabase } from '../../src/db/database';
 import { DEFAULT_SETTINGS, settingsSchema } from '../../src/domain/settings';
 import { createCalendarService } from '../../src/services/calendar/calendarService';
 import { createEventChannel } from '../../src/services/core/observable';
-import type { LifecycleStatus } from '../../src/services/core/platform';
+import type { LifecycleStatus, ReportError } from '../../src/services/core/platform';
 import { createStoredValue } from '../../src/services/core/storedValue';
 import { createHabitsService } from '../../src/services/habits/habitsService';
 import { createRecordsService } from '../../src/services/records/recordsService';
@@ -16,6 +16,8 @@ import { TODAY } from './builders';
 interface CoreServicesOptions {
   /** The database of an earlier instance, to simulate a restart. */
   sqlite?: SqlJsDatabase;
+  /** Rethrows by default, so that a failing subscriber fails the test. */
+  reportError?: ReportError;
   now?: string;
   timeZone?: string;
 }
@@ -44,9 +46,13 @@ function createAdjustableLifecycle() {
   };
 }
 
+function rethrowError(error: unknown): never {
+  throw error;
+}
+
 /** Builds and loads the calendar, records and habits services on real SQLite. No timer runs. */
 export async function createCoreServices(options: CoreServicesOptions = {}) {
-  const { now = `${TODAY}T12:00:00.000Z`, timeZone = 'UTC' } = options;
+  const { now = `${TODAY}T12:00:00.000Z`, timeZone = 'UTC', reportError = rethrowError } = options;
   const sqlite = options.sqlite ?? (await createSqlJsDatabase());
   const database = createDatabase(async () => openSqlJsConnection(sqlite));
   const clock = createAdjustableClock(now, timeZone);
@@ -57,7 +63,13 @@ export async function createCoreServices(options: CoreServicesOptions = {}) {
     defaultValue: DEFAULT_SETTINGS,
   });
   const calendar = createCalendarService({ clock, lifecycle, settings });
-  const records = createRecordsService({ database, clock, calendar, createId: randomUUID });
+  const records = createRecordsService({
+    database,
+    clock,
+    calendar,
+    createId: randomUUID,
+    reportError,
+  });
   const habits = createHabitsService({ records, calendar });
   await settings.load();
   await habits.load?.();

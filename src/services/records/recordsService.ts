@@ -2,7 +2,7 @@ import type { Database } from '../../db/database';
 import type { Repositories } from '../../db/repositories';
 import type { CalendarService } from '../calendar/calendarService';
 import { createEventChannel } from '../core/observable';
-import type { Clock, Unsubscribe } from '../core/platform';
+import type { Clock, ReportError, Unsubscribe } from '../core/platform';
 import {
   createRecordsTransaction,
   type RecordChanges,
@@ -17,6 +17,7 @@ export interface RecordsService {
   /** Runs `command` in one queued transaction, then tells the subscribers what it wrote. */
   execute<Result>(command: Command<Result>): Promise<Result>;
   read<Result>(query: (repositories: Repositories) => Promise<Result>): Promise<Result>;
+  /** A `listener` that throws is reported. It fails neither the commit nor another listener. */
   subscribe(listener: (changes: RecordChanges) => void): Unsubscribe;
 }
 
@@ -25,6 +26,7 @@ interface RecordsDependencies {
   clock: Clock;
   calendar: Pick<CalendarService, 'readToday'>;
   createId(): string;
+  reportError: ReportError;
 }
 
 function isEmpty({ saved, removedHabitIds, rescueDecisions }: RecordChanges): boolean {
@@ -33,7 +35,7 @@ function isEmpty({ saved, removedHabitIds, rescueDecisions }: RecordChanges): bo
 }
 
 export function createRecordsService(dependencies: RecordsDependencies): RecordsService {
-  const { database, clock, calendar, createId } = dependencies;
+  const { database, clock, calendar, createId, reportError } = dependencies;
   const changeEvents = createEventChannel<RecordChanges>();
 
   return {
@@ -49,6 +51,13 @@ export function createRecordsService(dependencies: RecordsDependencies): Records
       return result;
     },
     read: database.read,
-    subscribe: changeEvents.subscribe,
+    subscribe: (listener) =>
+      changeEvents.subscribe((changes) => {
+        try {
+          listener(changes);
+        } catch (error) {
+          reportError(error);
+        }
+      }),
   };
 }

@@ -9,9 +9,11 @@ const LATER = '2027-01-14T13:00:00.000Z';
 const habit = buildHabit({ goalType: 'count', target: 8 });
 let services: Awaited<ReturnType<typeof createCoreServices>>;
 let listener: jest.Mock;
+let reportError: jest.Mock;
 
 beforeEach(async () => {
-  services = await createCoreServices({ now: NOW });
+  reportError = jest.fn();
+  services = await createCoreServices({ now: NOW, reportError });
   await services.records.execute((transaction) => transaction.mergePulled('habits', [habit]));
   listener = jest.fn();
   services.records.subscribe(listener);
@@ -36,6 +38,20 @@ describe('execute', () => {
     expect(listener.mock.calls).toMatchObject([
       [{ saved: { entries: [{ value: 1, updatedAt: NOW }] }, hasPendingRecords: true }],
     ]);
+  });
+
+  it('resolves, reports the error and calls later subscribers when one throws', async () => {
+    const error = new Error('injected into a subscriber');
+    listener.mockImplementation(() => {
+      throw error;
+    });
+    const laterListener = jest.fn();
+    services.records.subscribe(laterListener);
+
+    await tapHabit();
+
+    expect(reportError).toHaveBeenCalledWith(error);
+    expect(laterListener).toHaveBeenCalledTimes(1);
   });
 
   it('emits the events of concurrent commands in commit order', async () => {
