@@ -4,6 +4,7 @@ import { createEmptyRecordSet } from '../../src/domain/records';
 import { saveNote } from '../../src/services/records/dayCommands';
 import { deleteHabit, restoreHabit } from '../../src/services/records/habitCommands';
 import { purgeExpiredHabits } from '../../src/services/records/purgeCommands';
+import { listDeletedHabits } from '../../src/services/records/queries';
 import { TODAY } from '../support/builders';
 import { createSyncedPair } from './memoryEnvironment';
 import { synchronizeInOrder } from './syncDevice';
@@ -28,6 +29,19 @@ async function createPairAfterCloudPurge() {
   pair.cloud.purgeDeletedRecords();
   return pair;
 }
+
+it('lists a pulled deletion as restorable only until the cloud can purge it', async () => {
+  const { phone, tablet, habitId, advanceTime } = await createPairWithHistory();
+  await phone.records.execute(deleteHabit(habitId));
+  await phone.sync.synchronize();
+  advanceTime(29 * MILLISECONDS_PER_DAY);
+
+  await tablet.sync.synchronize();
+
+  expect(await tablet.records.read(listDeletedHabits)).toMatchObject([
+    { purgeAt: tablet.clock.getNow() + MILLISECONDS_PER_DAY },
+  ]);
+});
 
 describe('after the cloud has purged a habit', () => {
   it('removes it from a device that has no changes to it', async () => {

@@ -4,7 +4,7 @@ import { DELETION_RETENTION_DAYS, type Habit } from '../../domain/records';
 
 export interface DeletedHabit {
   habit: Habit;
-  /** When this device will purge it, in epoch milliseconds. */
+  /** When this device or the cloud can first purge it, in epoch milliseconds. */
   purgeAt: number;
 }
 
@@ -23,9 +23,13 @@ export async function loadNotes(
 export async function listDeletedHabits(repositories: Repositories): Promise<DeletedHabit[]> {
   const deletedHabits: DeletedHabit[] = [];
   for (const { habitId, detectedAt, isPurged } of await repositories.deletions.listAll()) {
-    const habit = isPurged ? undefined : await repositories.habits.find({ id: habitId });
-    const purgeAt = Date.parse(detectedAt) + DELETION_RETENTION_DAYS * MILLISECONDS_PER_DAY;
-    if (habit !== undefined) deletedHabits.push({ habit, purgeAt });
+    const [stored] = isPurged ? [] : await repositories.habits.findMany([{ id: habitId }]);
+    if (stored === undefined) continue;
+    const { record: habit, isPending } = stored;
+    // The cloud counts from the upload, which can be long before this device pulled the deletion.
+    const startedAt = !isPending && habit.updatedAt < detectedAt ? habit.updatedAt : detectedAt;
+    const purgeAt = Date.parse(startedAt) + DELETION_RETENTION_DAYS * MILLISECONDS_PER_DAY;
+    deletedHabits.push({ habit, purgeAt });
   }
   return deletedHabits.sort((first, second) => second.purgeAt - first.purgeAt);
 }
