@@ -202,6 +202,20 @@ describe('after a failure', () => {
     expect(Math.max(...delays)).toBeLessThanOrEqual(5 * MILLISECONDS_PER_MINUTE);
   });
 
+  it('does not retry for an account that the server will never grandfather', async () => {
+    const { phone, habitId, account } = await createSyncedPair();
+    account.entitlement = null;
+    const getPurchaseProof = jest.spyOn(phone.billing, 'getPurchaseProof');
+    getPurchaseProof.mockResolvedValue({ kind: 'playInstall' });
+    await phone.setValue(habitId, 2);
+    await launch(phone);
+    getPurchaseProof.mockClear();
+
+    await jest.advanceTimersByTimeAsync(60 * MILLISECONDS_PER_MINUTE);
+
+    expect(getPurchaseProof).not.toHaveBeenCalled();
+  });
+
   it('recovers without the user', async () => {
     const { phone, habitId } = await launchSyncedPair();
     phone.backend.setTransport(createFailingTransport('write', 'quota'));

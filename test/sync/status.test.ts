@@ -165,6 +165,16 @@ describe('purchase verification', () => {
     expect(device.getStatus()).toEqual({ kind: 'error', cause: 'purchase' });
   });
 
+  it('names the account as the cause when the server does not grandfather it', async () => {
+    const device = await createMemoryEnvironment().addDevice({ platform: 'android' });
+    jest.spyOn(device.billing, 'getPurchaseProof').mockResolvedValue({ kind: 'playInstall' });
+    await device.addHabit();
+
+    await device.sync.synchronize();
+
+    expect(device.getStatus()).toEqual({ kind: 'error', cause: 'notGrandfathered' });
+  });
+
   it('still downloads when it fails, and names the purchase as the cause', async () => {
     const { phone, tablet, habitId, account } = await createSyncedPair();
     await tablet.setValue(habitId, 5, '2027-01-13');

@@ -24,6 +24,8 @@ export const sync = {
   errorCause: {
     identity: "Your {{account}} couldn't be confirmed. Check that you're signed in on this device.",
     purchase: "Your plan couldn't be confirmed with the store, so changes can't upload yet.",
+    notGrandfathered:
+      'Your free Pro includes sync only with a {{account}} that has synced since before Pro began. Choose that account if you have one, or use Export to keep a copy.',
     refused: "The cloud didn't accept some changes.",
     quota: 'The cloud has reached its usage limit for now.',
     timeout: 'The cloud took too long to answer.',
@@ -76,6 +78,9 @@ export const sync = {
     confirmTitle: 'Delete cloud data?',
     message:
       "This removes your habits, check-ins and notes from the cloud for good, and turns sync off on all your devices. Each device keeps what's already on it.",
+    grandfatheredTitle: "You won't be able to sync again",
+    grandfatheredMessage:
+      "Your free Pro is recorded in this cloud data. This device keeps Pro, but it can't upload again, and Restore won't find Pro on a new device.",
     billingTitle: "This doesn't cancel a subscription",
     billingMessage: {
       ios: 'Billing continues until you cancel in the App Store.',

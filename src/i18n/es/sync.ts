@@ -28,6 +28,8 @@ export const sync: Translated<typeof english> = {
     identity:
       'No se pudo confirmar tu {{account}}. Comprueba que has iniciado sesión en este dispositivo.',
     purchase: 'No se pudo confirmar tu plan con la tienda, así que aún no se pueden subir cambios.',
+    notGrandfathered:
+      'Tu Pro gratuito solo incluye la sincronización con una {{account}} que ya sincronizaba antes de que existiera Pro. Elígela si la tienes, o usa Exportar para guardar una copia.',
     refused: 'La nube no aceptó algunos cambios.',
     quota: 'La nube ha alcanzado su límite de uso por ahora.',
     timeout: 'La nube tardó demasiado en responder.',
@@ -83,6 +85,9 @@ export const sync: Translated<typeof english> = {
     confirmTitle: '¿Eliminar los datos de la nube?',
     message:
       'Tus hábitos, registros y notas se eliminarán de la nube para siempre y la sincronización se desactivará en todos tus dispositivos. Cada uno conserva lo que ya tiene.',
+    grandfatheredTitle: 'No podrás volver a sincronizar',
+    grandfatheredMessage:
+      'Tu Pro gratuito está registrado en estos datos. Este dispositivo conserva Pro, pero no podrá volver a subir cambios, y Restaurar no encontrará Pro en uno nuevo.',
     billingTitle: 'Esto no cancela una suscripción',
     billingMessage: {
       ios: 'El cobro continúa hasta que la canceles en el App Store.',

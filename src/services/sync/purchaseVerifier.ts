@@ -4,7 +4,7 @@ import type { EntitlementService } from '../billing/entitlementService';
 import type { CloudSession } from './cloudBackend';
 import { runWithTimeout, SyncError } from './syncError';
 
-/** Rejects with the code `purchase` unless the server ends up holding an active entitlement. */
+/** Rejects with `purchase` or `notGrandfathered` unless the server holds an active entitlement. */
 export type EnsureServerEntitlement = (session: CloudSession, serverTime: number) => Promise<void>;
 
 function isActive(entitlement: ServerEntitlement | null, serverTime: number): boolean {
@@ -42,7 +42,8 @@ export function createPurchaseVerifier(
       lastVerifiedKey = key;
     }
     if (!isActive(serverEntitlement, serverTime)) {
-      throw new SyncError('purchase', 'the server holds no active entitlement');
+      const code = proof?.kind === 'playInstall' ? 'notGrandfathered' : 'purchase';
+      throw new SyncError(code, 'the server holds no active entitlement');
     }
   };
 }

@@ -40,11 +40,12 @@ export function watchForRetries({ state, lifecycle, synchronize }: RetryOptions)
   }
 
   function updateTimer() {
-    const { kind } = state.getState().status;
-    if (kind === 'idle' || kind === 'off') {
+    const { status } = state.getState();
+    const isPermanentError = status.kind === 'error' && status.cause === 'notGrandfathered';
+    if (status.kind === 'idle' || status.kind === 'off' || isPermanentError) {
       cancelRetry();
       retryCount = 0;
-    } else if (kind !== 'syncing' && !isStopped) {
+    } else if (status.kind !== 'syncing' && !isStopped) {
       timer ??= setTimeout(() => void runRetry(), getRetryDelay(retryCount));
     }
   }

@@ -11,6 +11,8 @@ export type SyncErrorCode =
   | 'identity'
   /** The server holds no active entitlement, and accepted no proof of one. */
   | 'purchase'
+  /** The Android install is grandfathered, but its account was linked after `PRO_REQUIRED_DATE`. */
+  | 'notGrandfathered'
   | 'refused'
   | 'quota'
   | 'timeout'
@@ -32,6 +34,8 @@ export function hasErrorCode(error: unknown, ...codes: SyncErrorCode[]): boolean
 
 /** Longer than a callable's cold start, and than one page on a slow connection. */
 export const REQUEST_TIMEOUT_MILLISECONDS = 30_000;
+/** How long an increment from a widget or a notification waits for another device's value. */
+export const CHECK_IN_PULL_TIMEOUT_MILLISECONDS = 3000;
 /** The server deletes a long history page by page before it answers. */
 export const DELETION_TIMEOUT_MILLISECONDS = 300_000;
 

@@ -148,6 +148,15 @@ it('says why cloud data cannot be deleted while offline', async () => {
   expect(screen.getByText('Connect to the internet, then try again.')).toBeOnTheScreen();
 });
 
+it('warns a grandfathered Android user that a deletion ends sync', async () => {
+  const dependencies = { platform: 'android' };
+  const { press } = await openSyncScreen({ ownership: 'grandfathered', dependencies });
+
+  await press('Delete cloud data');
+
+  expect(screen.getByText("You won't be able to sync again")).toBeOnTheScreen();
+});
+
 it('offers no switch or deletion in a build without Firebase', async () => {
   await openSyncScreen({ hasCloud: false });
 

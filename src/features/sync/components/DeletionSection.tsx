@@ -13,6 +13,7 @@ export function DeletionSection(): ReactElement {
   const { t } = useLocalization();
   const { sync, platform } = useServices();
   const showMessage = useAppStore((state) => state.showMessage);
+  const isGrandfathered = useAppStore((state) => state.entitlement.status === 'grandfathered');
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useCloudRequest(async () => {
     if (await sync.deleteCloudData()) showMessage({ text: t('sync.deletion.done') });
@@ -44,11 +45,19 @@ export function DeletionSection(): ReactElement {
         onConfirm={deletion.start}
         onCancel={() => setIsConfirming(false)}
       >
-        <Notice
-          kind="warning"
-          title={t('sync.deletion.billingTitle')}
-          message={t(`sync.deletion.billingMessage.${platform}`)}
-        />
+        {platform === 'android' && isGrandfathered ? (
+          <Notice
+            kind="warning"
+            title={t('sync.deletion.grandfatheredTitle')}
+            message={t('sync.deletion.grandfatheredMessage')}
+          />
+        ) : (
+          <Notice
+            kind="warning"
+            title={t('sync.deletion.billingTitle')}
+            message={t(`sync.deletion.billingMessage.${platform}`)}
+          />
+        )}
         {deletion.failureMessage !== null && (
           <Notice
             kind="error"
