@@ -17,6 +17,7 @@ import type { HabitsService } from '../habits/habitsService';
 import type { LocalizationService } from '../localization/localizationService';
 import { applyExternalCheckIn } from '../records/dayCommands';
 import type { RecordsService } from '../records/recordsService';
+import { CHECK_IN_PULL_TIMEOUT_MILLISECONDS } from '../sync/syncError';
 import { buildWidgetSnapshot } from './buildWidgetSnapshot';
 import {
   type CheckInFile,
@@ -28,7 +29,6 @@ import { getTapAmount, type WidgetTap } from './habitDayDisplay';
 import type { WidgetBridge, WidgetSelections, WidgetUpdate } from './widgetBridge';
 import { resolveWidgetContent } from './widgetContent';
 
-const PULL_TIMEOUT_MILLISECONDS = 3000;
 const REFRESH_DELAY_MILLISECONDS = 500;
 
 export interface WidgetsService extends Service {
@@ -136,7 +136,7 @@ export function createWidgetsService(dependencies: WidgetsDependencies): Widgets
   const importCheckIns = createSerialTask(async () => {
     if ((await inbox.listFileNames()).length === 0) return;
     // An increment must add to another device's newer value instead of replacing it.
-    await dependencies.pullLatest(PULL_TIMEOUT_MILLISECONDS);
+    await dependencies.pullLatest(CHECK_IN_PULL_TIMEOUT_MILLISECONDS);
     await runExclusive(recordCheckInFiles);
   });
 
@@ -176,13 +176,15 @@ export function createWidgetsService(dependencies: WidgetsDependencies): Widgets
     const refreshNow = () => void refresh().catch(reportError);
     const importAndRefresh = () => void importCheckIns().then(refresh).catch(reportError);
     const refreshSoon = debounce(refreshNow, REFRESH_DELAY_MILLISECONDS);
+    // Timers stop in the background, which is when the widgets come into view.
+    const handleChange = () =>
+      lifecycle.getStatus() === 'background' ? refreshNow() : refreshSoon();
 
     importAndRefresh();
     return combineUnsubscribes(
       ...[habits, settings, localization, entitlement].map((source) =>
-        source.state.subscribe(() => refreshSoon()),
+        source.state.subscribe(handleChange),
       ),
-      // Timers stop in the background, which is when the widgets come into view.
       lifecycle.subscribe((status) =>
         status === 'active' ? importAndRefresh() : refreshSoon.flush(),
       ),

@@ -200,6 +200,14 @@ describe('watch', () => {
     expect(device.getDisplayedValue()).toBe(2);
   });
 
+  it('publishes a change that is saved in the background without a timer', async () => {
+    const device = await createWatchingDevice();
+    device.lifecycle.setStatus('background');
+    await device.records.execute(editEntry(device.habitId, { type: 'tap' }));
+    await jest.advanceTimersByTimeAsync(0);
+    expect(device.getDisplayedValue()).toBe(1);
+  });
+
   it('publishes without delay when the app goes to the background', async () => {
     const device = await createWatchingDevice();
     await device.settings.update((settings) => ({ ...settings, isAppLockEnabled: true }));
