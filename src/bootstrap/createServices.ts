@@ -36,9 +36,13 @@ export function createServices(dependencies: AppDependencies): Services {
   const features = {
     purge: createPurgeService(context),
     sync,
-    reminders: createRemindersService(context),
+    reminders: createRemindersService({ ...context, pullLatest: sync.pullLatest }),
     widgets: createWidgetsService({ ...context, pullLatest: sync.pullLatest }),
-    backup: createBackupService({ ...context, pullLatest: sync.pullLatest }),
+    backup: createBackupService({
+      ...context,
+      pullLatest: sync.pullLatest,
+      isAwaitingFirstPull: () => sync.state.getState().isAwaitingFirstPull,
+    }),
     timer: createTimerService(context),
     appLock: createAppLockService(context),
   };

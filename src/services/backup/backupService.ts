@@ -59,7 +59,7 @@ export interface BackupService extends Service {
     onProgress: (progress: ImportProgress) => void,
   ): Promise<RecordCounts>;
   listSafetyBackups(): Promise<SafetyBackup[]>;
-  /** Does nothing when today's daily backup exists. */
+  /** Does nothing when today's daily backup exists, or during the first pull. */
   takeDailyBackup(): Promise<void>;
 }
 
@@ -72,6 +72,7 @@ interface BackupDependencies {
   reportError: ReportError;
   /** Brings in the changes of other devices. It never rejects, and returns at once when offline. */
   pullLatest(): Promise<void>;
+  isAwaitingFirstPull(): boolean;
 }
 
 export function createBackupService(dependencies: BackupDependencies): BackupService {
@@ -106,6 +107,8 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
 
   function takeDailyBackup() {
     return runExclusive(async () => {
+      // Habits arrive before their history, so restoring such a backup with Replace would clear it.
+      if (dependencies.isAwaitingFirstPull()) return;
       const getDay = (instant: number) => toWallTime(instant, clock.getTimeZone()).day;
       const today = getDay(clock.getNow());
       const backups = await listSafetyBackups(backupDirectory);

@@ -7,7 +7,7 @@ import { getTapIncrement } from '../../domain/goals';
 import { planNotifications } from '../../domain/notificationPlan';
 import type { Settings } from '../../domain/settings';
 import type { Localization } from '../../i18n/localization';
-import type { EntitlementState } from '../billing/entitlementService';
+import type { EntitlementService, EntitlementState } from '../billing/entitlementService';
 import type { CalendarService } from '../calendar/calendarService';
 import { combineUnsubscribes, type Observable } from '../core/observable';
 import type { AppLifecycle, Clock, PlatformName, ReportError } from '../core/platform';
@@ -16,6 +16,7 @@ import type { Service } from '../core/service';
 import type { HabitsState } from '../habits/habitsService';
 import { applyExternalCheckIn } from '../records/dayCommands';
 import type { RecordsService } from '../records/recordsService';
+import { CHECK_IN_PULL_TIMEOUT_MILLISECONDS } from '../sync/syncError';
 import { createLocalNotifications, createNotifierLabels } from './notificationContent';
 import type {
   ExactAlarmStatus,
@@ -57,7 +58,9 @@ interface RemindersDependencies {
   habits: { state: Observable<HabitsState> };
   settings: { state: Observable<Settings> };
   localization: { state: Observable<Localization> };
-  entitlement: { state: Observable<EntitlementState> };
+  entitlement: Pick<EntitlementService, 'state' | 'refresh'>;
+  /** Fetches other devices' changes, giving up after the timeout. It never rejects. */
+  pullLatest(timeoutMilliseconds: number): Promise<void>;
 }
 
 const DEBOUNCE_MILLISECONDS = 500;
@@ -77,7 +80,7 @@ function getCertainAccessEnd(state: EntitlementState): number | null {
 
 export function createRemindersService(dependencies: RemindersDependencies): RemindersService {
   const { notifier, platform, clock, lifecycle, reportError, calendar, records } = dependencies;
-  const { habits, settings, localization, entitlement } = dependencies;
+  const { habits, settings, localization, entitlement, pullLatest } = dependencies;
   const state = createStore<RemindersState>(() => ({
     permissionStatus: 'undetermined',
     exactAlarmStatus: 'notRequired',
@@ -119,8 +122,20 @@ export function createRemindersService(dependencies: RemindersDependencies): Rem
     return createLocalNotifications(localization.state.getState(), plan, isAppLockEnabled);
   }
 
+  /** A cache that has run out denies access until the store responds, which must cancel nothing. */
+  async function refreshOutdatedEntitlement() {
+    const {
+      isEntitled,
+      hasRefreshedEntitlement,
+      entitlement: cached,
+    } = entitlement.state.getState();
+    const isOutdated = !isEntitled && isSubscriptionStatus(cached.status);
+    if (isOutdated && !hasRefreshedEntitlement) await entitlement.refresh();
+  }
+
   const reconcile = createSerialTask(async () => {
     await refreshPermissions();
+    await refreshOutdatedEntitlement();
     const { exactAlarmStatus } = state.getState();
     const now = clock.getNow();
     // Android still lists the notifications whose alarms a force stop has cleared, and an alarm
@@ -146,6 +161,8 @@ export function createRemindersService(dependencies: RemindersDependencies): Rem
     // Only Android can run the check-in action without opening the app.
     if (action === 'open' || platform === 'ios') state.setState({ destination: { habitId } });
     if (action === 'open' || habitId === null || checkIn === null) return;
+    // An increment must add to another device's newer value instead of replacing it.
+    if (checkIn.goalType !== 'once') await pullLatest(CHECK_IN_PULL_TIMEOUT_MILLISECONDS);
     await records.execute(
       applyExternalCheckIn({
         id: `notification_${habitId}_${instant}`,
@@ -159,14 +176,15 @@ export function createRemindersService(dependencies: RemindersDependencies): Rem
 
   function watch() {
     const scheduleReconcile = debounce(startReconcile, DEBOUNCE_MILLISECONDS);
-    const handleChange = () => scheduleReconcile();
+    // Timers stop in the background, so there a change is applied at once.
+    const handleChange = () =>
+      lifecycle.getStatus() === 'background' ? startReconcile() : scheduleReconcile();
     startReconcile();
     return combineUnsubscribes(
       ...[habits, settings, localization, entitlement, calendar].map((source) =>
         source.state.subscribe(handleChange),
       ),
       lifecycle.subscribe((status) => {
-        // Timers stop in the background, so a change that still waits is applied now.
         if (status === 'active') startReconcile();
         else scheduleReconcile.flush();
       }),

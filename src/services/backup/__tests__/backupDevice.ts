@@ -21,13 +21,19 @@ export async function createBackupDevice(storedRecords = {}, { timeZone = 'UTC' 
   let now = Date.parse(`${TODAY}T12:00:00Z`);
   const clock = { getNow: () => now, getTimeZone: () => timeZone };
   const calendar = { readToday: () => toWallTime(now, timeZone).day };
-  const records = createRecordsService({ database, clock, calendar, createId: randomUUID });
+  const reportError = jest.fn();
+  const records = createRecordsService({
+    database,
+    clock,
+    calendar,
+    createId: randomUUID,
+    reportError,
+  });
   const lifecycle = { ...createEventChannel(), getStatus: () => 'active' };
   const files = createMemoryFileAccess();
   const pullLatest = jest.fn(async () => undefined);
-  const reportError = jest.fn();
   const dependencies = { records, clock, calendar, lifecycle, files, pullLatest, reportError };
-  const backup = createBackupService(dependencies);
+  const backup = createBackupService({ ...dependencies, isAwaitingFirstPull: () => false });
 
   function pullRecords(recordSet) {
     return records.execute(async (transaction) => {

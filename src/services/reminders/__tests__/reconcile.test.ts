@@ -163,6 +163,15 @@ describe('while watching', () => {
     expect(listIds(notifier)[0]).toBe('2027-01-15T15:00_reminder');
   });
 
+  test('a change that is saved in the background is applied without a timer', async () => {
+    const { notifier, lifecycle, records, habitId, stopWatching } = await createWatchingFixture();
+    lifecycle.setStatus('background');
+    await records.execute(editEntry(habitId, MEET_GOAL));
+    await delay(0);
+    stopWatching();
+    expect(listIds(notifier)[0]).toBe('2027-01-15T15:00_reminder');
+  });
+
   test('a failure is reported, and the next run repairs the schedule', async () => {
     const { reminders, notifier, reportError } = await createRemindersFixture();
     const error = new Error('The alarm limit is reached');

@@ -15,6 +15,7 @@ export async function createRemindersFixture({ platform = 'ios', ...permissions 
     platform,
     notifier: createFakeNotifier({ permissionStatus: 'granted', ...permissions }),
     reportError: jest.fn(),
+    pullLatest: jest.fn(async () => {}),
     localization: createLocalizationService({
       lifecycle: core.lifecycle,
       getDeviceLocale: () => ({ languageTags: ['en-GB'], uses24HourClock: true, firstWeekday: 1 }),
@@ -22,6 +23,7 @@ export async function createRemindersFixture({ platform = 'ios', ...permissions 
     entitlement: {
       state: createStore(() => ({
         isEntitled: true,
+        hasRefreshedEntitlement: true,
         hasRenewingSubscription: true,
         entitlement: { status: 'pro', expiresAt: '2027-01-16T00:00:00.000Z' },
       })),
