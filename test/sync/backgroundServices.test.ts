@@ -3,8 +3,9 @@ import { delay } from 'es-toolkit';
 import { createNodeDevice, type NodeDevice } from '../../dev/node/createNodeDevice';
 import { runPeriodicWork } from '../../src/bootstrap/runPeriodicWork';
 import { MILLISECONDS_PER_DAY } from '../../src/domain/calendar';
-import { getRecordKey } from '../../src/domain/records';
+import { createEmptyRecordSet, getRecordKey } from '../../src/domain/records';
 import { buildEntry, buildHabit, buildReminder, TODAY } from '../support/builders';
+import { importFile } from './importFile';
 
 const habit = buildHabit({ goalType: 'count', target: 8 });
 let device: NodeDevice;
@@ -43,6 +44,22 @@ describe('in a headless task', () => {
 
     const entries = await services.records.read((repositories) => repositories.entries.listAll());
     expect(entries).toMatchObject([{ value: 6 }]);
+  });
+
+  it("a widget's check-in during an import adds to the imported value", async () => {
+    const { records, widgets, start } = device.services;
+    const entries = [buildEntry(habit, TODAY, { value: 5 })];
+    await start();
+
+    await Promise.all([
+      records.execute(
+        importFile({ ...createEmptyRecordSet(), habits: [habit], entries }, 'replace'),
+      ),
+      widgets.checkIn({ habitId: habit.id, action: 'add', displayedDate: TODAY }),
+    ]);
+
+    const storedEntries = await records.read((repositories) => repositories.entries.listAll());
+    expect(storedEntries).toMatchObject([{ value: 6 }]);
   });
 
   it('an outdated entitlement cache cancels no reminder before the store responds', async () => {
