@@ -13,7 +13,6 @@ const TRANSFORMED_PACKAGES = [
   'asn1js',
   'color',
   'react-error-boundary',
-  'reanimated-color-picker',
   'standard-navigation',
   'uuid',
 ];
