@@ -3,6 +3,7 @@ import { deriveId, resolveHabitId } from '../../domain/derivedIds';
 import type { DayNote, Entry, Habit, Reminder } from '../../domain/records';
 import { visitInChunks } from './chunkedLoop';
 import type { Adjustment, ImportedFile } from './importedFile';
+import { stampCorrections } from './sourceTimestamps';
 import { getHabitLabels, toNameKey } from './spreadsheetText';
 
 export type ImportMode = 'merge' | 'replace';
@@ -124,6 +125,11 @@ export async function planImport(
   await assignRecords(file.records.reminders, (content) => content.reminders);
 
   const habits = [...habitsByFileId.values()];
+  for (const planned of habits) {
+    if (file.source === 'yeartile' || planned.storedHabit === undefined) continue;
+    planned.entries = await stampCorrections(repositories.entries, planned.entries, yieldToUi);
+    planned.notes = await stampCorrections(repositories.notes, planned.notes, yieldToUi);
+  }
   const plannedIds = new Set(habits.map(({ habit }) => habit.id));
   const missingHabits = [...storedHabits.values()].filter(
     (habit) => habit.deletedAt === null && !plannedIds.has(habit.id),

@@ -46,6 +46,17 @@ test.each([
   expect(await device.readRecords()).toEqual(recordsBefore);
 });
 
+test('each correction of a spreadsheet updates the day that it changes', async () => {
+  const device = await createBackupDevice();
+  for (const value of [3, 4, 2]) {
+    await device.importFile(
+      `date,habit,value\n2027-01-12,Read,${value}\n2027-01-13,Read,5`,
+      'merge',
+    );
+  }
+  expect((await device.readRecords()).entries.map((entry) => entry.value)).toEqual([2, 5]);
+});
+
 describe("a later export of another tracker's habit", () => {
   const laterZip = buildLoopZip(PAGES, ['2027-01-14,1000,', '2027-01-13,5000,Good']);
 

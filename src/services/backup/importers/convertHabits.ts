@@ -1,6 +1,6 @@
 import { uniq, uniqBy } from 'es-toolkit';
 
-import { type LocalDate, toDayIndex, toLocalDate } from '../../../domain/calendar';
+import { type LocalDate, toLocalDate } from '../../../domain/calendar';
 import { deriveId } from '../../../domain/derivedIds';
 import { isPerWeek } from '../../../domain/goals';
 import {
@@ -19,22 +19,18 @@ import {
   type ImportSource,
   listCountedAdjustments,
 } from '../importedFile';
+import { getSourceTimestamp } from '../sourceTimestamps';
 import { resolveColour } from './colours';
 import { convertDays } from './convertDays';
 import { convertGoal, getMeasure, type Measure } from './convertGoal';
 import type { SourceHabit } from './sourceHabit';
 
-/**
- * Other trackers do not say when a record changed. Their records get a time in the first minutes
- * of 1970, which loses to every edit made in the app. It grows with the file's last date, so a
- * later export of the same tracker updates an earlier one, and the same file changes nothing.
- */
-async function getSourceTimestamp(habits: SourceHabit[], context: ImportContext): Promise<string> {
+async function findLastDate(habits: SourceHabit[], context: ImportContext): Promise<LocalDate> {
   let lastDate = toLocalDate(0);
   await visitInChunks(habits, context.yieldToUi, ({ days }) => {
     for (const date of days.keys()) if (date > lastDate) lastDate = date;
   });
-  return toTimestamp(toDayIndex(lastDate));
+  return lastDate;
 }
 
 function getStartDate(habit: SourceHabit, today: LocalDate): LocalDate {
@@ -118,7 +114,7 @@ export async function convertHabits(
 ): Promise<ImportedFile> {
   const records = createEmptyRecordSet();
   const detailsByHabitId: ImportedFile['detailsByHabitId'] = new Map();
-  const updatedAt = await getSourceTimestamp(sourceHabits, context);
+  const updatedAt = getSourceTimestamp(await findLastDate(sourceHabits, context));
 
   for (const [sortOrder, sourceHabit] of sourceHabits.entries()) {
     const identity = { id: deriveId(`${source}:${sourceHabit.key}`), sortOrder, updatedAt };
