@@ -7,7 +7,7 @@ export const EMULATOR_PROJECT_ID = 'demo-yeartile';
 export const EMULATOR_HOST = '127.0.0.1';
 
 export const DEV_BASE_PORT = 9400;
-export const TEST_BASE_PORT = 9500;
+const TEST_BASE_PORT = 9500;
 
 export type EmulatorPorts = Record<
   | 'auth'

@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 
 import type { BackupDirectory, FileAccess, FileChunks } from '../../src/services/backup/fileAccess';
 
-interface MemoryFile {
+export interface MemoryFile {
   name: string;
   bytes: Uint8Array;
 }

@@ -69,7 +69,6 @@ const goalShape = {
 
 export type Goal = z.infer<z.ZodMiniObject<typeof goalShape>>;
 export type GoalType = Goal['goalType'];
-export type ScheduleType = Goal['scheduleType'];
 
 const goalChecks = [
   z.refine<Goal>((goal) => goal.target <= MAX_TARGETS[goal.goalType], {

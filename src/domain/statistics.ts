@@ -13,7 +13,7 @@ import { isPerWeek } from './goals';
 import { DayFlag, getDayFlags, getWeekProgress, isMetDay, type Timeline } from './timeline';
 
 export const RATE_WINDOW_DAYS = 90;
-export const TREND_WINDOW_DAYS = 30;
+const TREND_WINDOW_DAYS = 30;
 export const MIN_DUE_DAY_COUNT = 14;
 const MIN_WEEKDAY_DUE_COUNT = 4;
 const TREND_THRESHOLD_POINTS = 5;
@@ -23,7 +23,7 @@ export interface Tally {
   dueDayCount: number;
 }
 
-export interface WeekdayTally extends Tally {
+interface WeekdayTally extends Tally {
   weekday: Weekday;
 }
 

@@ -24,7 +24,7 @@ const DAY_FIRST_PATTERNS = {
   month: 'MMM',
 };
 
-export type DateStyle = keyof typeof DAY_FIRST_PATTERNS;
+type DateStyle = keyof typeof DAY_FIRST_PATTERNS;
 
 const MONTH_FIRST_PATTERNS: Record<DateStyle, string> = {
   long: 'EEEE, MMMM d',

@@ -1,7 +1,7 @@
 import type { Habit } from '../../domain/records';
 import type { SqlConnection } from '../sqlConnection';
 
-export interface HabitDeletion {
+interface HabitDeletion {
   habitId: string;
   /** When this device learned of the deletion. The local purge counts from here. */
   detectedAt: string;

@@ -15,7 +15,7 @@ export interface TableMapping<Item extends Key, Key, Row> {
   fromRow(row: Row): Item;
 }
 
-export interface StoredRecord<Item> {
+interface StoredRecord<Item> {
   record: Item;
   isPending: boolean;
 }

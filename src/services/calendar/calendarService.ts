@@ -9,7 +9,7 @@ import { combineUnsubscribes, type Observable } from '../core/observable';
 import type { AppLifecycle, Clock } from '../core/platform';
 import type { Service } from '../core/service';
 
-export interface CalendarState {
+interface CalendarState {
   today: DayIndex;
   timeZone: string;
   isRescueTime: boolean;

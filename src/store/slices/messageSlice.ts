@@ -1,6 +1,6 @@
 import type { SliceCreator } from '../types';
 
-export interface Message {
+interface Message {
   text: string;
   action?: { label: string; onPress(): void };
 }

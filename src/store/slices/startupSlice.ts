@@ -1,6 +1,6 @@
 import type { SliceCreator } from '../types';
 
-export type Startup = { status: 'loading' | 'ready' } | { status: 'failed'; cause: string };
+type Startup = { status: 'loading' | 'ready' } | { status: 'failed'; cause: string };
 
 export interface StartupSlice {
   startup: Startup;
