@@ -4,7 +4,6 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@bacons',
   '@exodus',
-  '@formatjs',
   '@gorhom',
   '@material',
   '@peculiar',
