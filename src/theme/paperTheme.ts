@@ -1,19 +1,27 @@
 import { mapValues } from 'es-toolkit';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 
 import { type ColourScheme, COLOURS, FONTS } from './tokens';
 
-/** Sets every Material colour and font, so that none of Paper's defaults shows. */
+/**
+ * Sets every Material colour and font, so that none of Paper's defaults shows. Paper's Babel plugin
+ * has no mapping for `MD3LightTheme` or `MD3DarkTheme`, so importing either bundles all of Paper.
+ */
 export function createPaperTheme(scheme: ColourScheme): MD3Theme {
   const colours = COLOURS[scheme];
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
-  const fonts = mapValues(baseTheme.fonts, (font) => ({
+  const fonts = mapValues(configureFonts(), (font) => ({
     ...font,
     fontFamily: font.fontWeight === '500' ? FONTS.medium : FONTS.regular,
     fontWeight: 'normal',
   }));
   return {
-    ...baseTheme,
+    version: 3,
+    isV3: true,
+    dark: scheme === 'dark',
+    mode: 'adaptive',
+    roundness: 4,
+    animation: { scale: 1 },
     fonts: fonts as MD3Theme['fonts'],
     colors: {
       // Paper uses `primary` for text too, so it takes the accent that is readable on a card.
@@ -50,8 +58,12 @@ export function createPaperTheme(scheme: ColourScheme): MD3Theme {
       scrim: colours.onPrimary,
       backdrop: colours.backdrop,
       elevation: {
-        ...mapValues(baseTheme.colors.elevation, () => colours.card),
         level0: 'transparent',
+        level1: colours.card,
+        level2: colours.card,
+        level3: colours.card,
+        level4: colours.card,
+        level5: colours.card,
       },
     },
   };
