@@ -85,9 +85,9 @@ export const scenes: Scene[] = [
     await pressButton(page, t('editor.reminders.add'));
     await page.getByText('PM', { exact: true }).click();
   }),
-  createNewHabitScene('time-keyboard', WATER, async (page, t) => {
+  createNewHabitScene('time-error', WATER, async (page, t) => {
     await pressButton(page, t('editor.reminders.add'));
-    await pressButton(page, t('editor.reminders.useKeyboard'));
+    await page.getByRole('textbox', { name: t('editor.reminders.minute') }).fill('75');
   }),
   createNewHabitScene('errors', { ...WATER, name: '', target: 1000 }, (page, t) =>
     pressButton(page, t('common.save')),

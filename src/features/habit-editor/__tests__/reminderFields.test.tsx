@@ -15,15 +15,13 @@ const TWELVE_HOUR_OPTIONS = {
   },
 };
 
-async function typeTime(editor, hours, minutes) {
-  await editor.press('Type the time');
-  const [hourField, minuteField] = screen.getAllByPlaceholderText('00');
-  fireEvent.changeText(hourField, String(hours));
-  fireEvent.changeText(minuteField, String(minutes));
+function typeTime(hours, minutes) {
+  fireEvent.changeText(screen.getByLabelText('Hour'), String(hours));
+  fireEvent.changeText(screen.getByLabelText('Minute'), String(minutes));
 }
 
 async function pickTime(editor, hours, minutes) {
-  await typeTime(editor, hours, minutes);
+  typeTime(hours, minutes);
   await editor.press('Done');
 }
 
@@ -68,6 +66,22 @@ test('a typed hour 24 is midnight', async () => {
   expect(screen.getByText('00:15')).toBeOnTheScreen();
 });
 
+test('an out-of-range hour keeps the picker open with an error', async () => {
+  const editor = await openWithReminders([]);
+  await editor.press('Add time');
+  await pickTime(editor, 25, 0);
+  expect(screen.getByText('Enter an hour from 0 to 23.')).toBeOnTheScreen();
+});
+
+test('the step buttons change the time', async () => {
+  const editor = await openWithReminders(['14:30']);
+  await editor.press('Change the reminder at 14:30');
+  await editor.press('Increase: Hour');
+  await editor.press('Decrease: Minute');
+  await editor.press('Done');
+  expect(screen.getByText('15:25')).toBeOnTheScreen();
+});
+
 test('a sixth time cannot be added', async () => {
   await openWithReminders(['01:00', '02:00', '03:00', '04:00', '05:00']);
   expect(screen.queryByRole('button', { name: 'Add time' })).toBeNull();
@@ -97,7 +111,7 @@ describe('with a 12-hour clock', () => {
   test('a typed 12 followed by PM is noon', async () => {
     const editor = await openWithReminders([], TWELVE_HOUR_OPTIONS);
     await editor.press('Add time');
-    await typeTime(editor, 12, 30);
+    typeTime(12, 30);
     await editor.user.press(screen.getByText('PM'));
     await editor.press('Done');
     expect(screen.getByText('12:30 PM')).toBeOnTheScreen();

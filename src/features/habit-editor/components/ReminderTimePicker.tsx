@@ -1,17 +1,23 @@
-import { type ComponentProps, type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { en, es, registerTranslation, TimePicker } from 'react-native-paper-dates';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { MINUTES_PER_HOUR } from '../../../domain/calendar';
-import { toMinuteOfDay, toTimeText } from '../../../domain/localTime';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { Button } from '../../../shared/components/Button';
-import { IconButton } from '../../../shared/components/IconButton';
 import { PickerDialog } from '../../../shared/components/PickerDialog';
-import { SPACING, TYPOGRAPHY } from '../../../theme/tokens';
-
-registerTranslation('en', en);
-registerTranslation('es', es);
+import { SegmentedControl } from '../../../shared/components/SegmentedControl';
+import { Text } from '../../../shared/components/Text';
+import { FieldError } from '../../../shared/components/TextField';
+import { FIXED_SIZE_FONT_SCALE, SPACING } from '../../../theme/tokens';
+import {
+  createTimeInput,
+  parseHour,
+  parseMinute,
+  parseTime,
+  stepHour,
+  stepMinute,
+} from '../timeInput';
+import { TimePartField } from './TimePartField';
 
 interface ReminderTimePickerProps {
   /** `HH:mm`. */
@@ -20,81 +26,86 @@ interface ReminderTimePickerProps {
   onDismiss(): void;
 }
 
-type PickerProps = ComponentProps<typeof TimePicker>;
-type PickerChange = Parameters<PickerProps['onChange']>[0];
-
-const NOON_HOUR = 12;
-const HOURS_PER_DAY = 24;
-
-/**
- * Returns the hour from 0 to 23 that the picker shows after `change`. The library reports a typed
- * 12 as noon even beside AM, which is why its own TimePickerModal is not used.
- */
-function resolveHours(change: PickerChange, previousHours: number, is24Hour: boolean): number {
-  const isPeriodSwitch = change.focused === 'hours';
-  if (is24Hour || isPeriodSwitch) return change.hours % HOURS_PER_DAY;
-  return (change.hours % NOON_HOUR) + (previousHours < NOON_HOUR ? 0 : NOON_HOUR);
-}
+const CONTENT_WIDTH = 256;
 
 export function ReminderTimePicker(props: ReminderTimePickerProps): ReactElement {
   const { time, onConfirm, onDismiss } = props;
-  const { t, language, deviceLocale } = useLocalization();
-  const [minuteOfDay, setMinuteOfDay] = useState(toMinuteOfDay(time));
-  const [focusedPart, setFocusedPart] = useState<PickerProps['focused']>('hours');
-  const [isTyping, setIsTyping] = useState(false);
-  const hours = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
+  const { t, deviceLocale } = useLocalization();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [input, setInput] = useState(() => createTimeInput(time, deviceLocale.uses24HourClock));
+  const [isSubmitted, setIsSubmitted] = useState(false);
 
-  function handleChange(change: PickerChange) {
-    const nextHours = resolveHours(change, hours, deviceLocale.uses24HourClock);
-    setMinuteOfDay(Math.floor(nextHours * MINUTES_PER_HOUR + change.minutes));
-    setFocusedPart(change.focused ?? focusedPart);
+  // Errors wait for a second digit or for submission, since "0" is a prefix of the valid "07".
+  const isHourInvalid = parseHour(input) === null && (isSubmitted || input.hourText.length > 1);
+  const isMinuteInvalid =
+    parseMinute(input) === null && (isSubmitted || input.minuteText.length > 1);
+  const hourRange = input.period === null ? { first: 0, last: 23 } : { first: 1, last: 12 };
+
+  function submitTime() {
+    const parsedTime = parseTime(input);
+    if (parsedTime === null) setIsSubmitted(true);
+    else onConfirm(parsedTime);
   }
 
   return (
     <PickerDialog
       title={t('editor.reminders.pickerTitle')}
-      isTopAligned={isTyping}
+      isTopAligned={isKeyboardVisible}
       onDismiss={onDismiss}
     >
-      <TimePicker
-        locale={language}
-        use24HourClock={deviceLocale.uses24HourClock}
-        inputType={isTyping ? 'keyboard' : 'picker'}
-        inputFontSize={TYPOGRAPHY.display.fontSize}
-        hours={hours}
-        minutes={minuteOfDay % MINUTES_PER_HOUR}
-        focused={focusedPart}
-        onFocusInput={setFocusedPart}
-        onChange={handleChange}
-      />
-      <View style={styles.actions}>
-        <IconButton
-          icon={isTyping ? 'clock-outline' : 'keyboard-outline'}
-          label={t(isTyping ? 'editor.reminders.useClock' : 'editor.reminders.useKeyboard')}
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsTyping(!isTyping);
-          }}
-        />
-        <Button
-          label={t('common.cancel')}
-          variant="secondary"
-          isCompact
-          onPress={onDismiss}
-          style={styles.action}
-        />
-        <Button
-          label={t('common.done')}
-          isCompact
-          onPress={() => onConfirm(toTimeText(minuteOfDay))}
-          style={styles.action}
-        />
+      <View style={styles.content}>
+        <View style={styles.fields}>
+          <TimePartField
+            label={t('editor.reminders.hour')}
+            text={input.hourText}
+            isInvalid={isHourInvalid}
+            hasStepButtons={!isKeyboardVisible}
+            onChangeText={(hourText) => setInput({ ...input, hourText })}
+            onStep={(direction) => setInput(stepHour(input, direction))}
+          />
+          <Text aria-hidden variant="display" maxFontSizeMultiplier={FIXED_SIZE_FONT_SCALE}>
+            :
+          </Text>
+          <TimePartField
+            label={t('editor.reminders.minute')}
+            text={input.minuteText}
+            isInvalid={isMinuteInvalid}
+            hasStepButtons={!isKeyboardVisible}
+            onChangeText={(minuteText) => setInput({ ...input, minuteText })}
+            onStep={(direction) => setInput(stepMinute(input, direction))}
+          />
+        </View>
+        {isHourInvalid && <FieldError message={t('editor.reminders.hourError', hourRange)} />}
+        {isMinuteInvalid && <FieldError message={t('editor.reminders.minuteError')} />}
+        {input.period !== null && (
+          <SegmentedControl
+            label={t('editor.reminders.period')}
+            options={[
+              { value: 'am', label: t('editor.reminders.am') },
+              { value: 'pm', label: t('editor.reminders.pm') },
+            ]}
+            value={input.period}
+            onChange={(period) => setInput({ ...input, period })}
+          />
+        )}
+        <View style={styles.actions}>
+          <Button
+            label={t('common.cancel')}
+            variant="secondary"
+            isCompact
+            onPress={onDismiss}
+            style={styles.action}
+          />
+          <Button label={t('common.done')} isCompact onPress={submitTime} style={styles.action} />
+        </View>
       </View>
     </PickerDialog>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { width: CONTENT_WIDTH, gap: SPACING.md },
+  fields: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },
 });
