@@ -4,6 +4,7 @@ import { describeDayProgress } from '../../i18n/habitText';
 import type { HabitsState } from '../../services/habits/habitsService';
 import { type DayChange, editEntry } from '../../services/records/dayCommands';
 import type { Command } from '../../services/records/recordsService';
+import { createTapPredictions } from '../tapPredictions';
 import type { SliceCreator } from '../types';
 
 export interface HabitsSlice extends HabitsState {
@@ -16,7 +17,9 @@ export interface HabitsSlice extends HabitsState {
 
 export const createHabitsSlice: SliceCreator<HabitsSlice> = (services, set, get) => {
   const { habits, calendar, records } = services;
-  habits.state.subscribe((state) => set(state));
+  const predictions = createTapPredictions();
+  const publishHabits = () => set(predictions.applyTo(habits.state.getState()));
+  habits.state.subscribe(publishHabits);
   calendar.state.subscribe(({ isRescueTime }) => set({ isRescueTime }));
 
   function offerUndo(habitId: string, change: DayChange) {
@@ -35,15 +38,22 @@ export const createHabitsSlice: SliceCreator<HabitsSlice> = (services, set, get)
     });
   }
 
+  async function recordTap(habitId: string, day: DayIndex) {
+    predictions.add(get(), habitId, day);
+    publishHabits();
+    try {
+      return await records.execute(editEntry(habitId, { type: 'tap' }, day));
+    } finally {
+      predictions.settle(habitId);
+      publishHabits();
+    }
+  }
+
   return {
     ...habits.state.getState(),
     isRescueTime: calendar.state.getState().isRescueTime,
     runCommand: (command) => get().reportSaveFailure(records.execute(command)),
-    checkIn: (habitId, day) =>
-      get().reportSaveFailure(
-        records
-          .execute(editEntry(habitId, { type: 'tap' }, day))
-          .then((change) => offerUndo(habitId, change)),
-      ),
+    checkIn: (habitId, day = calendar.readToday()) =>
+      get().reportSaveFailure(recordTap(habitId, day).then((change) => offerUndo(habitId, change))),
   };
 };

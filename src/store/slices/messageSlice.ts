@@ -1,6 +1,6 @@
 import type { SliceCreator } from '../types';
 
-interface Message {
+export interface Message {
   text: string;
   action?: { label: string; onPress(): void };
 }
