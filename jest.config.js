@@ -5,7 +5,6 @@ const TRANSFORMED_PACKAGES = [
   '@bacons',
   '@exodus',
   '@gorhom',
-  '@material',
   '@peculiar',
   '@react-navigation',
   '@shopify/flash-list',

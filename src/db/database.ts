@@ -1,8 +1,7 @@
-import { Mutex } from 'es-toolkit';
-
 import { migrateDatabase } from './migrations';
 import { createRepositories, type Repositories } from './repositories';
 import { runInTransaction, type SqlConnection } from './sqlConnection';
+import { createTaskQueue } from './taskQueue';
 
 type Work<Result> = (repositories: Repositories) => Promise<Result>;
 
@@ -22,7 +21,7 @@ interface OpenDatabase {
 
 /** The first call opens and migrates the database. If that fails, the next call tries again. */
 export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
-  const mutex = new Mutex();
+  const enqueue = createTaskQueue();
   let openDatabase: OpenDatabase | undefined;
 
   async function openAndMigrate(): Promise<OpenDatabase> {
@@ -32,14 +31,8 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
     return { connection, repositories: createRepositories(connection) };
   }
 
-  async function runExclusive<Result>(work: (database: OpenDatabase) => Promise<Result>) {
-    await mutex.acquire();
-    try {
-      openDatabase ??= await openAndMigrate();
-      return await work(openDatabase);
-    } finally {
-      mutex.release();
-    }
+  function runExclusive<Result>(work: (database: OpenDatabase) => Promise<Result>) {
+    return enqueue(async () => work((openDatabase ??= await openAndMigrate())));
   }
 
   return {

@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { omit } from 'es-toolkit';
+
 import { EMULATOR_PROJECT_ID } from '../../dev/cloud/emulatorAddresses';
 import { TEST_LOGIN_PREFIX } from '../../dev/functions/testTokens';
 import { EXPO_ENVIRONMENT, ROOT_DIRECTORY } from '../../dev/scripts/environment';
@@ -20,7 +22,7 @@ const SETTINGS = {
 };
 
 function runExpo(commandArguments, settings) {
-  const { NODE_ENV, JEST_WORKER_ID, APP_VARIANT, ...environment } = process.env;
+  const environment = omit(process.env, ['NODE_ENV', 'JEST_WORKER_ID', 'APP_VARIANT']);
   return execFileSync('npx', ['expo', ...commandArguments], {
     cwd: ROOT_DIRECTORY,
     // Metro caches inlined settings in TMPDIR. A real build must never reuse these examples.

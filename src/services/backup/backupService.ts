@@ -1,5 +1,6 @@
-import { debounce, Mutex } from 'es-toolkit';
+import { debounce } from 'es-toolkit';
 
+import { createTaskQueue } from '../../db/taskQueue';
 import { toLocalDate } from '../../domain/calendar';
 import { toWallTime } from '../../domain/localTime';
 import { toTimestamp } from '../../domain/records';
@@ -78,17 +79,9 @@ interface BackupDependencies {
 export function createBackupService(dependencies: BackupDependencies): BackupService {
   const { records, clock, calendar, lifecycle, files, reportError, pullLatest } = dependencies;
   const { backupDirectory } = files;
-  const mutex = new Mutex();
 
   /** A backup reads in several steps, so it must not overlap an import or another backup. */
-  async function runExclusive<Result>(work: () => Promise<Result>): Promise<Result> {
-    await mutex.acquire();
-    try {
-      return await work();
-    } finally {
-      mutex.release();
-    }
-  }
+  const runExclusive = createTaskQueue();
 
   function shareParts(baseName: string, type: 'json' | 'csv', parts: FileChunks[]) {
     const date = toLocalDate(calendar.readToday());

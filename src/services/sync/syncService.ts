@@ -1,6 +1,7 @@
-import { Mutex, noop, once } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 
 import type { Database } from '../../db/database';
+import { createTaskQueue } from '../../db/taskQueue';
 import type { EntitlementService } from '../billing/entitlementService';
 import { combineUnsubscribes, type Observable } from '../core/observable';
 import type { AppLifecycle, Clock, NetworkStatus, ReportError } from '../core/platform';
@@ -62,7 +63,7 @@ export function createSyncService(dependencies: SyncDependencies): SyncService {
   const { database, lifecycle, network, records, entitlement, reportError } = dependencies;
   const isConfigured = dependencies.loadCloudBackend !== null;
   const loadBackend = once(dependencies.loadCloudBackend ?? rejectAsNotConfigured);
-  const mutex = new Mutex();
+  const runExclusive = createTaskQueue();
   let isWatching = false;
   let isPullRequested = false;
 
@@ -82,15 +83,6 @@ export function createSyncService(dependencies: SyncDependencies): SyncService {
     shouldListen: () => isWatching && lifecycle.getStatus() !== 'background',
     requestRun: () => void requestRun(),
   });
-
-  async function runExclusive<Result>(work: () => Promise<Result>) {
-    await mutex.acquire();
-    try {
-      return await work();
-    } finally {
-      mutex.release();
-    }
-  }
 
   const requestRun = createSerialTask(() =>
     runExclusive(() => {
