@@ -26,11 +26,22 @@ interface CheckInButtonProps {
   onLongPress(): void;
 }
 
-function ProgressFill({ share, colour }: { share: number; colour: string }) {
+interface ProgressFillProps {
+  share: number;
+  colour: string;
+  isAnimated: boolean;
+}
+
+function ProgressFill({ share, colour, isAnimated }: ProgressFillProps) {
   const styles = useStyles();
+  const offset = SIZE * (1 - share);
   const position = useAnimatedStyle(() => ({
     transform: [
-      { translateY: withTiming(SIZE * (1 - share), { duration: FILL_DURATION_MILLISECONDS }) },
+      {
+        translateY: isAnimated
+          ? withTiming(offset, { duration: FILL_DURATION_MILLISECONDS })
+          : offset,
+      },
     ],
   }));
   return <Animated.View style={[styles.fill, { backgroundColor: colour }, position]} />;
@@ -43,7 +54,8 @@ export function CheckInButton(props: CheckInButtonProps): ReactElement {
   const localization = useLocalization();
   const palette = useHabitPalette(habit.colour);
   // Holds an id, not a flag, since a list recycles the button for other habits.
-  const [completedHabitId, setCompletedHabitId] = useState<string | null>(null);
+  const [tappedHabitId, setTappedHabitId] = useState<string | null>(null);
+  const isAnimated = tappedHabitId === habit.id;
   const increment = getTapIncrement(goal.goalType);
 
   function handlePress() {
@@ -51,7 +63,7 @@ export function CheckInButton(props: CheckInButtonProps): ReactElement {
     void (reachesGoal
       ? Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)
       : Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light));
-    setCompletedHabitId(reachesGoal ? habit.id : null);
+    setTappedHabitId(habit.id);
     onPress();
   }
 
@@ -82,13 +94,13 @@ export function CheckInButton(props: CheckInButtonProps): ReactElement {
     <Touchable {...touchProps} style={[styles.button, colours]}>
       {!isMet && goal.goalType !== 'once' && (
         <ProgressFill
-          key={habit.id}
+          isAnimated={isAnimated}
           share={Math.min(value / target, 1)}
           colour={palette.progress}
         />
       )}
       {isMet && (
-        <Animated.View entering={completedHabitId === habit.id ? CHECK_ANIMATION : undefined}>
+        <Animated.View entering={isAnimated ? CHECK_ANIMATION : undefined}>
           <Icon name="check-bold" size={24} colour={palette.onFill} />
         </Animated.View>
       )}
