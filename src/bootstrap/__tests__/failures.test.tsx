@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildHabit } from '../../../test/support/builders';
-import { advanceTime, createScreenDevice, launchApp, renderApp } from '../../../test/support/renderApp';
+import {
+  advanceTime,
+  createScreenDevice,
+  launchApp,
+  renderApp,
+} from '../../../test/support/renderApp';
 import * as todayRows from '../../features/today/todayRows';
 
 afterEach(() => jest.restoreAllMocks());

@@ -5,7 +5,7 @@ import { getDayProgress } from '../../domain/dayProgress';
 import { isScheduledOn } from '../../domain/goals';
 import type { HabitSummary } from '../../domain/summary';
 
-export type TodaySection = 'due' | 'notDue' | 'paused';
+type TodaySection = 'due' | 'notDue' | 'paused';
 
 export type SectionedHabitIds = Record<TodaySection, string[]>;
 

@@ -1,8 +1,9 @@
-import { debounce, Mutex, omit } from 'es-toolkit';
+import { debounce, omit } from 'es-toolkit';
 import * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
 import type { Database } from '../../db/database';
+import { createTaskQueue } from '../../db/taskQueue';
 import { type DayIndex, MINUTES_PER_HOUR, toDayIndex } from '../../domain/calendar';
 import { toInstant } from '../../domain/localTime';
 import type { Settings } from '../../domain/settings';
@@ -74,13 +75,8 @@ export function createWidgetsService(dependencies: WidgetsDependencies): Widgets
   });
   // Kept after a file is deleted, since the extension may have read the file just before.
   const appliedCheckInIds = new Set<string>();
-  // Held while the inbox is read or changed, so that a snapshot's values and ids always agree.
-  const inboxMutex = new Mutex();
-
-  async function runExclusive<Result>(work: () => Promise<Result>): Promise<Result> {
-    await inboxMutex.acquire();
-    return work().finally(() => inboxMutex.release());
-  }
+  // Queues every read and change of the inbox, so that a snapshot's values and ids always agree.
+  const runExclusive = createTaskQueue();
 
   function getMillisecondsUntil(day: DayIndex): number {
     const minuteOfDay = settings.state.getState().dayStartHour * MINUTES_PER_HOUR;

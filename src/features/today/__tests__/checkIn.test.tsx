@@ -132,7 +132,7 @@ describe('the day', () => {
       habits: [habit],
       localTime: `${TODAY}T23:59`,
     });
-    device.lifecycle.setStatus('background');
+    act(() => device.lifecycle.setStatus('background'));
     device.clock.setLocalTime('2027-01-15T07:00');
     await user.press(getButton('Mark Meditate done'));
     expect(await listStoredDates(services)).toEqual(['2027-01-15']);
