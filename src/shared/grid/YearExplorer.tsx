@@ -45,20 +45,22 @@ export function YearExplorer(props: YearExplorerProps): ReactElement {
   const viewportWidth = width - WEEKDAY_LABELS_WIDTH;
   const visibleColumnCount = Math.round(viewportWidth / PREFERRED_PITCH);
   const pitch = getPitch(visibleColumnCount, viewportWidth);
-  const contentWidth = (getGridSize(range.columnCount).width * pitch) / GRID_PITCH;
+  const gridSize = getGridSize(range.columnCount);
+  const contentWidth = (gridSize.width * pitch) / GRID_PITCH;
+  const rowHeight = MONTH_LABELS_HEIGHT + (gridSize.height * pitch) / GRID_PITCH;
   const todayColumn = Math.floor((today - range.originDay) / DAYS_PER_WEEK);
   const initialOffset =
     pitch * (clamp(todayColumn + 1, visibleColumnCount, range.columnCount) - visibleColumnCount);
 
+  // The first frame shows the minimap. The rest follows in a background render, into reserved room.
+  const isComplete = useDeferredValue(true, false);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useSharedValue(initialOffset);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
   useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ x: initialOffset, animated: false });
-  }, [scrollRef, initialOffset, range.originDay]);
+  }, [scrollRef, initialOffset, range.originDay, isComplete]);
 
-  // The labels are most of the views here, so they follow the squares in a background render.
-  const showsLabels = useDeferredValue(true, false);
   const grid = { range, squares, colour };
   const summary = t('habitDetail.grid.summary', {
     label,
@@ -77,35 +79,37 @@ export function YearExplorer(props: YearExplorerProps): ReactElement {
         viewportWidth={viewportWidth}
         contentWidth={contentWidth}
       />
-      <View style={styles.row}>
+      <View style={[styles.row, { minHeight: rowHeight }]}>
         <View style={styles.weekdays}>
-          {showsLabels && <WeekdayLabels range={range} pitch={pitch} />}
+          {isComplete && <WeekdayLabels range={range} pitch={pitch} />}
         </View>
-        <Animated.ScrollView
-          ref={scrollRef}
-          horizontal
-          contentOffset={{ x: initialOffset, y: 0 }}
-          onScroll={handleScroll}
-          scrollEventThrottle={16}
-          showsHorizontalScrollIndicator={false}
-          bounces={false}
-        >
-          <View>
-            <View style={styles.months}>
-              {showsLabels && <MonthLabels range={range} pitch={pitch} />}
+        {isComplete && (
+          <Animated.ScrollView
+            ref={scrollRef}
+            horizontal
+            contentOffset={{ x: initialOffset, y: 0 }}
+            onScroll={handleScroll}
+            scrollEventThrottle={16}
+            showsHorizontalScrollIndicator={false}
+            bounces={false}
+          >
+            <View>
+              <View style={styles.months}>
+                <MonthLabels range={range} pitch={pitch} />
+              </View>
+              <PressableGrid
+                {...grid}
+                width={contentWidth}
+                outlinedDay={today}
+                noteDays={noteDays}
+                onPressDay={onPressDay}
+              />
             </View>
-            <PressableGrid
-              {...grid}
-              width={contentWidth}
-              outlinedDay={today}
-              noteDays={noteDays}
-              onPressDay={onPressDay}
-            />
-          </View>
-        </Animated.ScrollView>
+          </Animated.ScrollView>
+        )}
       </View>
       <View style={styles.legend}>
-        {showsLabels && <GridLegend squares={squares} colour={colour} />}
+        {isComplete && <GridLegend squares={squares} colour={colour} />}
       </View>
     </View>
   );
