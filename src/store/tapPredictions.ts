@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import { type DayIndex, toLocalDate } from '../domain/calendar';
 import { getDayProgress } from '../domain/dayProgress';
 import { applyEntryEdit } from '../domain/entryEdits';
@@ -14,7 +16,8 @@ export interface TapPredictions {
   applyTo(state: HabitsState): HabitsState;
   /** `shownState` is what the screen shows, earlier predictions included. */
   add(shownState: HabitsState, habitId: string, day: DayIndex): void;
-  settle(habitId: string): void;
+  /** `storedState` is what the database holds now that one tap of `habitId` has ended. */
+  settle(storedState: HabitsState, habitId: string): void;
 }
 
 function predictTap(summary: HabitSummary, day: DayIndex, isRescueAccepted: boolean): HabitSummary {
@@ -28,12 +31,14 @@ function predictTap(summary: HabitSummary, day: DayIndex, isRescueAccepted: bool
 
 export function createTapPredictions(): TapPredictions {
   const predictions = new Map<string, { summary: HabitSummary; pendingCount: number }>();
+  // A correct prediction keeps standing in for the equal stored summary, so that the card renders once.
+  const confirmedByStored = new WeakMap<HabitSummary, HabitSummary>();
 
   return {
     applyTo(state) {
-      if (predictions.size === 0) return state;
       const summaries = state.summaries.map((stored) => {
-        const predicted = predictions.get(stored.habit.id)?.summary;
+        const predicted =
+          predictions.get(stored.habit.id)?.summary ?? confirmedByStored.get(stored);
         return predicted?.timeline.today === state.today ? predicted : stored;
       });
       const summariesById = new Map(summaries.map((summary) => [summary.habit.id, summary]));
@@ -48,9 +53,15 @@ export function createTapPredictions(): TapPredictions {
         pendingCount: (predictions.get(habitId)?.pendingCount ?? 0) + 1,
       });
     },
-    settle(habitId) {
+    settle({ summariesById }, habitId) {
       const prediction = predictions.get(habitId);
-      if (prediction !== undefined && --prediction.pendingCount === 0) predictions.delete(habitId);
+      if (prediction === undefined || --prediction.pendingCount > 0) return;
+      predictions.delete(habitId);
+      const { summary } = prediction;
+      const stored = summariesById.get(habitId);
+      if (stored?.habit === summary.habit && isEqual(stored.history, summary.history)) {
+        confirmedByStored.set(stored, summary);
+      }
     },
   };
 }

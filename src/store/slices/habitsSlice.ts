@@ -44,7 +44,7 @@ export const createHabitsSlice: SliceCreator<HabitsSlice> = (services, set, get)
     try {
       return await records.execute(editEntry(habitId, { type: 'tap' }, day));
     } finally {
-      predictions.settle(habitId);
+      predictions.settle(habits.state.getState(), habitId);
       publishHabits();
     }
   }
