@@ -1,6 +1,6 @@
 import { createDatabase } from '../db/database';
 import { DEFAULT_SETTINGS, settingsSchema } from '../domain/settings';
-import { createAppLockService } from '../services/app-lock/appLockService';
+import { createLockService } from '../services/app-lock/lockService';
 import { createBackupService } from '../services/backup/backupService';
 import { createEntitlementService } from '../services/billing/entitlementService';
 import { createCalendarService } from '../services/calendar/calendarService';
@@ -44,7 +44,7 @@ export function createServices(dependencies: AppDependencies): Services {
       isAwaitingFirstPull: () => sync.state.getState().isAwaitingFirstPull,
     }),
     timer: createTimerService(context),
-    appLock: createAppLockService(context),
+    appLock: createLockService(context),
   };
 
   function refreshRemindersAndWidgets() {

@@ -28,7 +28,11 @@ export function listGridYears(firstHistoryDay: DayIndex, today: DayIndex): GridY
   return [undefined, ...(firstYear < currentYear ? range(currentYear, firstYear - 1, -1) : [])];
 }
 
-export function getYearRange(year: GridYear, today: DayIndex, firstWeekday: Weekday): GridRange {
+export function getGridRangeOfYear(
+  year: GridYear,
+  today: DayIndex,
+  firstWeekday: Weekday,
+): GridRange {
   return year === undefined
     ? getPastYearRange(today, firstWeekday)
     : getCalendarYearRange(year, firstWeekday);

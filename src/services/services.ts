@@ -1,7 +1,7 @@
 import type { SqlConnection } from '../db/sqlConnection';
 import type { Settings } from '../domain/settings';
 import type { DeviceLocale } from '../i18n/localization';
-import type { AppLockService } from './app-lock/appLockService';
+import type { LockService } from './app-lock/lockService';
 import type { DeviceAuthenticator } from './app-lock/deviceAuthenticator';
 import type { BackupService } from './backup/backupService';
 import type { FileAccess } from './backup/fileAccess';
@@ -63,7 +63,7 @@ export interface Services extends Pick<
   widgets: WidgetsService;
   backup: BackupService;
   timer: TimerService;
-  appLock: AppLockService;
+  appLock: LockService;
   /** Opens the database and starts every service, once. After a failure it can be called again. */
   start(): Promise<void>;
   /** Stops every listener and timer. */

@@ -5,7 +5,7 @@ import { createEntitlementSlice } from './slices/entitlementSlice';
 import { createHabitsSlice } from './slices/habitsSlice';
 import { createMessageSlice } from './slices/messageSlice';
 import { createRemindersSlice } from './slices/remindersSlice';
-import { createSettingsSlice } from './slices/settingsSlice';
+import { createPreferencesSlice } from './slices/preferencesSlice';
 import { createStartupSlice } from './slices/startupSlice';
 import { createSyncSlice } from './slices/syncSlice';
 import { createTimerSlice } from './slices/timerSlice';
@@ -18,7 +18,7 @@ export function createAppStore(services: Services): AppStore {
     ...createHabitsSlice(services, set, get),
     ...createMessageSlice(services, set, get),
     ...createRemindersSlice(services, set, get),
-    ...createSettingsSlice(services, set, get),
+    ...createPreferencesSlice(services, set, get),
     ...createStartupSlice(services, set, get),
     ...createSyncSlice(services, set, get),
     ...createTimerSlice(services, set, get),

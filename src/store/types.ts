@@ -5,7 +5,7 @@ import type { EntitlementSlice } from './slices/entitlementSlice';
 import type { HabitsSlice } from './slices/habitsSlice';
 import type { MessageSlice } from './slices/messageSlice';
 import type { RemindersSlice } from './slices/remindersSlice';
-import type { SettingsSlice } from './slices/settingsSlice';
+import type { PreferencesSlice } from './slices/preferencesSlice';
 import type { StartupSlice } from './slices/startupSlice';
 import type { SyncSlice } from './slices/syncSlice';
 import type { TimerSlice } from './slices/timerSlice';
@@ -15,7 +15,7 @@ export type AppState = EntitlementSlice &
   HabitsSlice &
   MessageSlice &
   RemindersSlice &
-  SettingsSlice &
+  PreferencesSlice &
   StartupSlice &
   SyncSlice &
   TimerSlice &

@@ -1,6 +1,6 @@
 import type { FeatureRoute } from '../../shared/navigation/routes';
-import { AppLockScreen } from './screens/AppLockScreen';
+import { LockSettingsScreen } from './screens/LockSettingsScreen';
 
 export { AppLockGate } from './components/AppLockGate';
 
-export const appLockRoutes: FeatureRoute[] = [{ name: 'AppLock', component: AppLockScreen }];
+export const appLockRoutes: FeatureRoute[] = [{ name: 'AppLock', component: LockSettingsScreen }];

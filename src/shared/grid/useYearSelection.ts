@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import type { DayIndex, Weekday } from '../../domain/calendar';
 import type { GridRange } from '../../domain/gridRange';
-import { getYearRange, type GridYear, listGridYears } from '../../domain/historyRange';
+import { getGridRangeOfYear, type GridYear, listGridYears } from '../../domain/historyRange';
 
 interface YearSelectionOptions {
   firstHistoryDay: DayIndex;
@@ -26,6 +26,6 @@ export function useYearSelection(options: YearSelectionOptions): YearSelection {
   return useMemo(() => {
     const years = listGridYears(firstHistoryDay, today);
     const year = years.includes(selectedYear) ? selectedYear : undefined;
-    return { years, year, range: getYearRange(year, today, firstWeekday), selectYear };
+    return { years, year, range: getGridRangeOfYear(year, today, firstWeekday), selectYear };
   }, [firstHistoryDay, today, firstWeekday, selectedYear]);
 }

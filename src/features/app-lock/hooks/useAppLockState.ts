@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import type { AppLockState } from '../../../services/app-lock/appLockService';
+import type { AppLockState } from '../../../services/app-lock/lockService';
 import { useServices } from '../../../store/AppContext';
 
 export function useAppLockState(): AppLockState {

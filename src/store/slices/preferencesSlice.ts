@@ -3,7 +3,7 @@ import { resolveFirstWeekday, type Settings } from '../../domain/settings';
 import type { Localization } from '../../i18n/localization';
 import type { SliceCreator } from '../types';
 
-export interface SettingsSlice {
+export interface PreferencesSlice {
   settings: Settings;
   localization: Localization;
   /** The "Week start" setting as a weekday. */
@@ -11,7 +11,7 @@ export interface SettingsSlice {
   updateSettings(changes: Partial<Settings>): Promise<boolean>;
 }
 
-export const createSettingsSlice: SliceCreator<SettingsSlice> = (services, set, get) => {
+export const createPreferencesSlice: SliceCreator<PreferencesSlice> = (services, set, get) => {
   function readState() {
     const settings = services.settings.state.getState();
     const localization = services.localization.state.getState();

@@ -19,7 +19,7 @@ export interface AppLockState {
   hasPasscode: boolean;
 }
 
-export interface AppLockService extends Service {
+export interface LockService extends Service {
   state: Observable<AppLockState>;
   unlock(): Promise<void>;
   /** Authenticates, then stores the setting. Rejects only if the setting cannot be stored. */
@@ -35,7 +35,7 @@ interface AppLockDependencies {
   localization: { state: Observable<Localization> };
 }
 
-export function createAppLockService(dependencies: AppLockDependencies): AppLockService {
+export function createLockService(dependencies: AppLockDependencies): LockService {
   const { authenticator, lifecycle, reportError, settings, localization } = dependencies;
   const state = createStore<AppLockState>(() => ({
     isLocked: false,

@@ -13,7 +13,7 @@ import { useAppStore, useServices } from '../../../store/AppContext';
 import { SPACING, SWATCHES } from '../../../theme/tokens';
 import { useAppLockState } from '../hooks/useAppLockState';
 
-export function AppLockScreen(): ReactElement {
+export function LockSettingsScreen(): ReactElement {
   const { t } = useLocalization();
   const { appLock, lifecycle, platform, reportError } = useServices();
   const { hasPasscode, hasFailed, isAuthenticating } = useAppLockState();
