@@ -82,6 +82,17 @@ export function applyEntries(history: EntryHistory, entries: readonly DatedValue
   return applyEntryColumns(history, columns);
 }
 
+export function isSameHistory(first: EntryHistory, second: EntryHistory): boolean {
+  return (
+    first.firstDay === second.firstDay &&
+    first.values.length === second.values.length &&
+    first.values.every(
+      (value, index) =>
+        value === second.values[index] && first.flags[index] === second.flags[index],
+    )
+  );
+}
+
 /** Returns the earliest day with a value above 0, or null. */
 export function findFirstActiveDay(history: EntryHistory): DayIndex | null {
   const index = history.values.findIndex((value) => value > 0);

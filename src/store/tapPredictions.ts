@@ -1,9 +1,7 @@
-import { isEqual } from 'es-toolkit';
-
 import { type DayIndex, toLocalDate } from '../domain/calendar';
 import { getDayProgress } from '../domain/dayProgress';
 import { applyEntryEdit } from '../domain/entryEdits';
-import { applyEntries } from '../domain/entryHistory';
+import { applyEntries, isSameHistory } from '../domain/entryHistory';
 import { type HabitSummary, summarizeHabit } from '../domain/summary';
 import type { HabitsState } from '../services/habits/habitsService';
 
@@ -59,7 +57,7 @@ export function createTapPredictions(): TapPredictions {
       predictions.delete(habitId);
       const { summary } = prediction;
       const stored = summariesById.get(habitId);
-      if (stored?.habit === summary.habit && isEqual(stored.history, summary.history)) {
+      if (stored?.habit === summary.habit && isSameHistory(stored.history, summary.history)) {
         confirmedByStored.set(stored, summary);
       }
     },
