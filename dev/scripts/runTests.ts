@@ -1,17 +1,7 @@
 import { buildPreview, findChromium, servePreview } from '../browser/preview';
-import { EMULATOR_HOST, getTestBasePort } from '../cloud/emulatorAddresses';
-import { startEmulators } from './emulators';
 import { listMissingEmulatorPrerequisites } from './prerequisites';
 import { runCommand, runScript } from './runCommand';
-
-async function runEmulatorTests(): Promise<number> {
-  const emulators = await startEmulators({ basePort: getTestBasePort(), host: EMULATOR_HOST });
-  try {
-    return await runCommand(['jest', '--selectProjects', 'emulator']);
-  } finally {
-    await emulators.stop();
-  }
-}
+import { runWithTestEmulators } from './runWithTestEmulators';
 
 async function runBrowserTests(): Promise<number> {
   buildPreview();
@@ -26,7 +16,7 @@ async function runBrowserTests(): Promise<number> {
 const SUITES: Record<string, () => Promise<number>> = {
   unit: () => runCommand(['jest', '--selectProjects', 'unit']),
   screens: () => runCommand(['jest', '--selectProjects', 'ios', 'android']),
-  emulator: runEmulatorTests,
+  emulator: () => runWithTestEmulators(['jest', '--selectProjects', 'emulator']),
   browser: runBrowserTests,
 };
 
