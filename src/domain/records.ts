@@ -199,6 +199,11 @@ export function getNextUpdatedAt(now: string, previousUpdatedAt = ''): string {
   return previousUpdatedAt < now ? now : toTimestamp(Date.parse(previousUpdatedAt) + 1);
 }
 
+/** Returns the `sortOrder` that puts a new habit after all of `habits`. */
+export function getNextSortOrder(habits: readonly Habit[]): number {
+  return habits.reduce((next, { sortOrder }) => Math.max(next, sortOrder + 1), 0);
+}
+
 /** Orders habits as lists show them. The id breaks ties, so that every device agrees. */
 export function compareHabits(first: Habit, second: Habit): number {
   return first.sortOrder - second.sortOrder || (first.id < second.id ? -1 : 1);

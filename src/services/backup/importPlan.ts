@@ -1,6 +1,12 @@
 import type { Repositories } from '../../db/repositories';
 import { deriveId, resolveHabitId } from '../../domain/derivedIds';
-import type { DayNote, Entry, Habit, Reminder } from '../../domain/records';
+import {
+  type DayNote,
+  type Entry,
+  getNextSortOrder,
+  type Habit,
+  type Reminder,
+} from '../../domain/records';
 import { visitInChunks } from './chunkedLoop';
 import type { Adjustment, ImportedFile } from './importedFile';
 import { stampCorrections } from './sourceTimestamps';
@@ -66,10 +72,7 @@ function planHabits(
 ): Map<string, PlannedHabit> {
   const matchedIds = matchHabitsByName(file, [...storedHabits.values()]);
   const takenIds = new Set(matchedIds.values());
-  const firstFreeSortOrder = [...storedHabits.values()].reduce(
-    (next, { sortOrder }) => Math.max(next, sortOrder + 1),
-    0,
-  );
+  const firstFreeSortOrder = getNextSortOrder([...storedHabits.values()]);
 
   /** A renamed habit keeps the id of its first name, which another habit of the file may have. */
   function findFreeId(fileId: string): string {

@@ -4,6 +4,7 @@ import type { DayIndex } from '../../domain/calendar';
 import { applyEntries, EMPTY_HISTORY } from '../../domain/entryHistory';
 import { applyHabitEdit } from '../../domain/habitEdits';
 import {
+  getNextSortOrder,
   type Habit,
   type HabitDraft,
   habitSchema,
@@ -61,7 +62,7 @@ export function createHabit(draft: HabitDraft, reminderTimes: readonly string[])
     const habit = habitSchema.parse({
       ...draft,
       id: transaction.createId(),
-      sortOrder: habits.reduce((next, { sortOrder }) => Math.max(next, sortOrder + 1), 0),
+      sortOrder: getNextSortOrder(habits),
       archived: false,
       pauses: [],
       goalHistory: [],
