@@ -11,6 +11,35 @@ const REQUIRED_SETTINGS = [
 /** Grandfathering compares it with FIRST_PRO_BUILD_NUMBER, so it only ever increases. */
 const BUILD_NUMBER = 1;
 
+/** The template and libraries declare these for features that the app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  // Install attribution, from expo-application.
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Remote push and launcher badge counts, from expo-notifications.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const variant = process.env.APP_VARIANT ?? 'production';
 if (variant !== 'production' && variant !== 'development') {
   throw new Error(`APP_VARIANT is "${variant}"; expected "production" or "development".`);
@@ -35,6 +64,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: '#15803D',
   icon: './assets/icon.png',
   locales: { es: './assets/locales/es.json' },
   ios: {
@@ -74,14 +104,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: '#052E16',
     },
-    // The template and libraries declare these for features that the app does not use.
-    blockedPermissions: [
-      'android.permission.ACCESS_WIFI_STATE',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.READ_MEDIA_IMAGES',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
     'expo-background-task',
@@ -102,6 +125,8 @@ const config: ExpoConfig = {
       },
     ],
     'expo-sqlite',
+    './plugins/androidMinification',
+    './plugins/iosSceneLifecycle',
     './plugins/widgets',
   ],
 };

@@ -42,6 +42,8 @@ function checkAndroidProject(projectDirectory, packageName) {
   const manifestPath = path.join(mainDirectory, 'AndroidManifest.xml');
   const readXml = (filePath) => XML.readXMLAsync({ path: path.resolve(mainDirectory, filePath) });
   const readApplication = async () => (await readXml(manifestPath)).manifest.application[0];
+  const readGradleFile = (filePath) =>
+    readFileSync(path.join(projectDirectory, 'android', filePath), 'utf8');
   const getClassPath = (className) =>
     path.join(mainDirectory, 'java', `${className.replaceAll('.', '/')}.java`);
   const hasClass = (className) => existsSync(getClassPath(className));
@@ -64,6 +66,17 @@ function checkAndroidProject(projectDirectory, packageName) {
     const blockedNames = permissions.filter(({ $ }) => $['tools:node'] === 'remove').map(getName);
     const names = new Set(permissions.map(getName).filter((name) => !blockedNames.includes(name)));
     assert.deepEqual([...names].sort(), EXPECTED_PERMISSIONS);
+  });
+
+  it('minifies the release build', () => {
+    assert.match(
+      readGradleFile('gradle.properties'),
+      /^android.enableMinifyInReleaseBuilds=true$/m,
+    );
+  });
+
+  it('optimizes the release build', () => {
+    assert.match(readGradleFile('app/build.gradle'), /proguard-android-optimize\.txt/);
   });
 
   it('has the widget configuration activity', async () => {

@@ -27,6 +27,7 @@ function checkIosProject(projectDirectory, bundleId) {
     readPlist(resolvePath(getSetting(target, 'CODE_SIGN_ENTITLEMENTS')));
   const resolveTargetFile = (target, fileName) =>
     resolvePath(path.dirname(getSetting(target, 'INFOPLIST_FILE')), fileName);
+  const readAppDelegate = () => readFileSync(resolveTargetFile(app, 'AppDelegate.swift'), 'utf8');
 
   it('has the app and the widget extension as its targets', () => {
     assert.deepEqual(
@@ -53,6 +54,31 @@ function checkIosProject(projectDirectory, bundleId) {
   it("registers the URL scheme of the widgets' links", () => {
     const { CFBundleURLTypes } = readPlist(resolveTargetFile(app, 'Info.plist'));
     assert.ok(CFBundleURLTypes.some((type) => type.CFBundleURLSchemes.includes('yeartile')));
+  });
+
+  it("declares Expo's scene delegate", () => {
+    const { UIApplicationSceneManifest } = readPlist(resolveTargetFile(app, 'Info.plist'));
+    const [scene] =
+      UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+  });
+
+  it('gives the scene delegate its React Native factory', () => {
+    assert.match(readAppDelegate(), /class AppDelegate: .*\bExpoReactNativeFactoryProvider\b/);
+  });
+
+  it('leaves the start of React Native to the scene delegate', () => {
+    assert.doesNotMatch(readAppDelegate(), /startReactNative|UIWindow\(/);
+  });
+
+  it('gives the extension the version and build number of the app', () => {
+    const info = readPlist(resolveTargetFile(app, 'Info.plist'));
+    assert.deepEqual(
+      ['MARKETING_VERSION', 'CURRENT_PROJECT_VERSION'].map(
+        (key) => `${getSetting(extension, key)}`,
+      ),
+      [info.CFBundleShortVersionString, info.CFBundleVersion],
+    );
   });
 
   it("has the extension's font, glyph map and strings", () => {
