@@ -25,6 +25,7 @@ export const daySheet = {
   skipHint: 'Skipped, your streak is safe',
   clear: 'Clear',
   startTimer: 'Start timer',
+  openTimer: 'Open timer',
   note: 'Note',
   notePlaceholder: 'How did it go?',
   noteTooLong: 'A note can have up to {{max, number}} characters.',

@@ -101,16 +101,6 @@ describe('the value', () => {
     ]);
   });
 
-  test('Start timer saves the typed value and opens the timer', async () => {
-    const { pressButton, readEntry, navigationRef } = await openDaySheet({ date: TODAY });
-    fireEvent.changeText(getValueField(), '12');
-
-    await pressButton('Start timer');
-
-    expect(navigationRef.getCurrentRoute()?.name).toBe('Timer');
-    expect(await readEntry()).toMatchObject({ value: 12 });
-  });
-
   test('a future day has nothing to edit', async () => {
     const { pressButton } = await openDaySheet({ date: TODAY });
 
@@ -118,6 +108,44 @@ describe('the value', () => {
 
     expect(screen.getByText("This day hasn't come yet")).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^(Value|Note|Increase)$/)).not.toBeOnTheScreen();
+  });
+});
+
+describe('the timer button', () => {
+  test('opens a running timer with one tap', async () => {
+    const { pressButton } = await openDaySheet({ date: TODAY });
+
+    await pressButton('Start timer');
+
+    expect(screen.getByRole('timer')).toHaveTextContent(/Timer running/);
+  });
+
+  test('leaves a paused timer paused', async () => {
+    const { services, pressButton } = await openDaySheet({ date: TODAY });
+    await act(() => services.timer.start(read.id));
+    await act(() => services.timer.pause(read.id));
+
+    await pressButton('Open timer');
+
+    expect(screen.getByRole('timer')).toHaveTextContent(/Timer paused/);
+  });
+
+  test('saves the typed value', async () => {
+    const { pressButton, readEntry } = await openDaySheet({ date: TODAY });
+    fireEvent.changeText(getValueField(), '12');
+
+    await pressButton('Start timer');
+
+    expect(await readEntry()).toMatchObject({ value: 12 });
+  });
+
+  test('starts no timer while the typed value is invalid', async () => {
+    const { store, pressButton } = await openDaySheet({ date: TODAY });
+    fireEvent.changeText(getValueField(), '100000');
+
+    await pressButton('Start timer');
+
+    expect(store.getState().timers).toEqual([]);
   });
 });
 

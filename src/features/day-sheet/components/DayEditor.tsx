@@ -13,6 +13,7 @@ import { useLocalization } from '../../../i18n/LocalizationContext';
 import { editEntry } from '../../../services/records/dayCommands';
 import { Button } from '../../../shared/components/Button';
 import { NotesFailure } from '../../../shared/components/NotesFailure';
+import { TimerButton } from '../../../shared/components/TimerButton';
 import { useAppStore } from '../../../store/AppContext';
 import { useNotes } from '../../../store/useNotes';
 import { RADIUS, SPACING } from '../../../theme/tokens';
@@ -47,7 +48,7 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
   const isLowWindow = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const showsOnlyNote = isNoteFocused && isKeyboardVisible && isLowWindow;
   const { goalType } = progress.goal;
-  const canStartTimer = goalType === 'minutes' && day === timeline.today && !habit.archived;
+  const hasTimerButton = goalType === 'minutes' && day === timeline.today && !habit.archived;
 
   const valueInputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
   useEffect(() => {
@@ -68,10 +69,6 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
     Keyboard.dismiss();
     navigation.goBack();
     return true;
-  }
-
-  async function startTimer() {
-    if (await saveAndClose()) navigation.navigate('Timer', { habitId: habit.id });
   }
 
   const controlProps = { habit, progress, onEdit: (edit: EntryEdit) => void applyEdit(edit) };
@@ -95,15 +92,8 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
       />
       {/* One row, so that the sheet keeps its height and its arrows stay put from day to day. */}
       <View style={styles.buttons}>
-        {canStartTimer && (
-          <Button
-            label={t('daySheet.startTimer')}
-            icon="timer-outline"
-            variant="secondary"
-            isCompact
-            onPress={() => void startTimer()}
-            style={styles.timerButton}
-          />
+        {hasTimerButton && (
+          <TimerButton habitId={habit.id} onBeforeOpen={saveAndClose} style={styles.timerButton} />
         )}
         <Button
           label={t('common.done')}
