@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '../../i18n/LocalizationContext';
-import { createThemedStyles } from '../../theme/ThemeProvider';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { useContentWidth } from './Screen';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -22,57 +22,46 @@ interface ConfirmDialogProps {
   onCancel(): void;
 }
 
+const MAX_WIDTH = 400;
+
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { isVisible, title, message, children, isDestructive, isBusy, onConfirm, onCancel } = props;
-  const styles = useStyles();
   const { t } = useLocalization();
+  const width = Math.min(useContentWidth(), MAX_WIDTH);
   return (
-    <Portal>
-      <Dialog visible={isVisible} onDismiss={onCancel} dismissable={!isBusy} style={styles.dialog}>
-        <View style={styles.body}>
-          <ScrollView contentContainerStyle={styles.content}>
-            <Text role="heading" variant="header">
-              {title}
-            </Text>
-            {message !== undefined && <Text tone="secondaryText">{message}</Text>}
-            {children}
-            <View style={styles.actions}>
-              <Button
-                label={props.cancelLabel ?? t('common.cancel')}
-                variant="secondary"
-                isCompact
-                isDisabled={isBusy}
-                onPress={onCancel}
-                style={styles.action}
-              />
-              <Button
-                label={props.confirmLabel}
-                variant={isDestructive ? 'danger' : 'primary'}
-                isCompact
-                isBusy={isBusy}
-                onPress={onConfirm}
-                style={styles.action}
-              />
-            </View>
-          </ScrollView>
-        </View>
-      </Dialog>
-    </Portal>
+    <Dialog
+      title={title}
+      width={width}
+      padding={SPACING.xl}
+      isVisible={isVisible}
+      isDismissable={!isBusy}
+      onDismiss={onCancel}
+    >
+      {message !== undefined && <Text tone="secondaryText">{message}</Text>}
+      {children}
+      <View style={styles.actions}>
+        <Button
+          label={props.cancelLabel ?? t('common.cancel')}
+          variant="secondary"
+          isCompact
+          isDisabled={isBusy}
+          onPress={onCancel}
+          style={styles.action}
+        />
+        <Button
+          label={props.confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isCompact
+          isBusy={isBusy}
+          onPress={onConfirm}
+          style={styles.action}
+        />
+      </View>
+    </Dialog>
   );
 }
 
-const useStyles = createThemedStyles((colours) => ({
-  dialog: {
-    width: '88%',
-    maxWidth: 400,
-    maxHeight: '90%',
-    alignSelf: 'center',
-    borderRadius: RADIUS.sheet,
-    borderWidth: 1,
-    borderColor: colours.border,
-  },
-  body: { flexShrink: 1 },
-  content: { gap: SPACING.md, padding: SPACING.xl, paddingTop: 0 },
+const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
   action: { flexGrow: 1 },
-}));
+});

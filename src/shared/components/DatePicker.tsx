@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   type DayIndex,
+  DAYS_PER_WEEK,
   fromDateParts,
   MAX_DATE,
   MIN_DATE,
@@ -12,16 +13,15 @@ import {
   type Weekday,
 } from '../../domain/calendar';
 import { useLocalization } from '../../i18n/LocalizationContext';
-import { FIXED_SIZE_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { FIXED_SIZE_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { useIosAnnouncement } from '../announcements';
 import { Button } from './Button';
+import { Dialog } from './Dialog';
 import { IconButton } from './IconButton';
 import { MonthCalendar } from './MonthCalendar';
-import { PickerDialog } from './PickerDialog';
 import { Text } from './Text';
 
 interface DatePickerProps {
-  isVisible: boolean;
   title: string;
   day: DayIndex;
   minDay?: DayIndex;
@@ -30,6 +30,8 @@ interface DatePickerProps {
   onConfirm(day: DayIndex): void;
   onDismiss(): void;
 }
+
+const DIALOG_WIDTH = DAYS_PER_WEEK * MIN_TOUCH_SIZE + 2 * SPACING.xs;
 
 const STEPS = {
   previousYear: { icon: 'chevron-double-left', monthCount: -12 },
@@ -43,7 +45,8 @@ function getMonthStartDay(day: DayIndex, monthOffset = 0): DayIndex {
   return fromDateParts({ year, month: month + monthOffset, dayOfMonth: 1 });
 }
 
-function DatePickerDialog(props: DatePickerProps) {
+/** A month's calendar in a dialog. A tap on a day confirms it. */
+export function DatePicker(props: DatePickerProps): ReactElement {
   const { title, day, firstWeekday, onConfirm, onDismiss } = props;
   const { minDay = toDayIndex(MIN_DATE), maxDay = toDayIndex(MAX_DATE) } = props;
   const { t, formatDay } = useLocalization();
@@ -51,7 +54,7 @@ function DatePickerDialog(props: DatePickerProps) {
   const monthText = `${formatDay(monthStartDay, 'month')} ${toDateParts(monthStartDay).year}`;
   useIosAnnouncement(monthText);
 
-  function renderStep(name: keyof typeof STEPS) {
+  function renderStepButton(name: keyof typeof STEPS) {
     const { icon, monthCount } = STEPS[name];
     const targetDay = clamp(getMonthStartDay(monthStartDay, monthCount), minDay, maxDay);
     return (
@@ -65,11 +68,11 @@ function DatePickerDialog(props: DatePickerProps) {
   }
 
   return (
-    <PickerDialog title={title} onDismiss={onDismiss}>
+    <Dialog title={title} width={DIALOG_WIDTH} onDismiss={onDismiss}>
       <View style={styles.calendar}>
         <View style={styles.steps}>
-          {renderStep('previousYear')}
-          {renderStep('previousMonth')}
+          {renderStepButton('previousYear')}
+          {renderStepButton('previousMonth')}
           <Text
             variant="title"
             isCentred
@@ -79,8 +82,8 @@ function DatePickerDialog(props: DatePickerProps) {
           >
             {monthText}
           </Text>
-          {renderStep('nextMonth')}
-          {renderStep('nextYear')}
+          {renderStepButton('nextMonth')}
+          {renderStepButton('nextYear')}
         </View>
         <MonthCalendar
           monthStartDay={monthStartDay}
@@ -91,13 +94,8 @@ function DatePickerDialog(props: DatePickerProps) {
         />
       </View>
       <Button label={t('common.cancel')} variant="secondary" isCompact onPress={onDismiss} />
-    </PickerDialog>
+    </Dialog>
   );
-}
-
-/** A month's calendar in a dialog. A tap on a day confirms it. */
-export function DatePicker(props: DatePickerProps): ReactElement | null {
-  return props.isVisible ? <DatePickerDialog {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -60,7 +60,6 @@ export function MoreFields(props: MoreFieldsProps): ReactElement {
       )}
       {isPickingDate && (
         <DatePicker
-          isVisible
           title={t('editor.startDate.title')}
           day={startDay}
           maxDay={today}

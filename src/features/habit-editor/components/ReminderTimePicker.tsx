@@ -4,7 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { Button } from '../../../shared/components/Button';
-import { PickerDialog } from '../../../shared/components/PickerDialog';
+import { Dialog } from '../../../shared/components/Dialog';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { Text } from '../../../shared/components/Text';
 import { FieldError } from '../../../shared/components/TextField';
@@ -26,7 +26,7 @@ interface ReminderTimePickerProps {
   onDismiss(): void;
 }
 
-const CONTENT_WIDTH = 256;
+const DIALOG_WIDTH = 288;
 
 export function ReminderTimePicker(props: ReminderTimePickerProps): ReactElement {
   const { time, onConfirm, onDismiss } = props;
@@ -48,63 +48,61 @@ export function ReminderTimePicker(props: ReminderTimePickerProps): ReactElement
   }
 
   return (
-    <PickerDialog
+    <Dialog
       title={t('editor.reminders.pickerTitle')}
+      width={DIALOG_WIDTH}
       isTopAligned={isKeyboardVisible}
       onDismiss={onDismiss}
     >
-      <View style={styles.content}>
-        <View style={styles.fields}>
-          <TimePartField
-            label={t('editor.reminders.hour')}
-            text={input.hourText}
-            isInvalid={isHourInvalid}
-            hasStepButtons={!isKeyboardVisible}
-            onChangeText={(hourText) => setInput({ ...input, hourText })}
-            onStep={(direction) => setInput(stepHour(input, direction))}
-          />
-          <Text aria-hidden variant="display" maxFontSizeMultiplier={FIXED_SIZE_FONT_SCALE}>
-            :
-          </Text>
-          <TimePartField
-            label={t('editor.reminders.minute')}
-            text={input.minuteText}
-            isInvalid={isMinuteInvalid}
-            hasStepButtons={!isKeyboardVisible}
-            onChangeText={(minuteText) => setInput({ ...input, minuteText })}
-            onStep={(direction) => setInput(stepMinute(input, direction))}
-          />
-        </View>
-        {isHourInvalid && <FieldError message={t('editor.reminders.hourError', hourRange)} />}
-        {isMinuteInvalid && <FieldError message={t('editor.reminders.minuteError')} />}
-        {input.period !== null && (
-          <SegmentedControl
-            label={t('editor.reminders.period')}
-            options={[
-              { value: 'am', label: t('editor.reminders.am') },
-              { value: 'pm', label: t('editor.reminders.pm') },
-            ]}
-            value={input.period}
-            onChange={(period) => setInput({ ...input, period })}
-          />
-        )}
-        <View style={styles.actions}>
-          <Button
-            label={t('common.cancel')}
-            variant="secondary"
-            isCompact
-            onPress={onDismiss}
-            style={styles.action}
-          />
-          <Button label={t('common.done')} isCompact onPress={submitTime} style={styles.action} />
-        </View>
+      <View style={styles.fields}>
+        <TimePartField
+          label={t('editor.reminders.hour')}
+          text={input.hourText}
+          isInvalid={isHourInvalid}
+          hasStepButtons={!isKeyboardVisible}
+          onChangeText={(hourText) => setInput({ ...input, hourText })}
+          onStep={(direction) => setInput(stepHour(input, direction))}
+        />
+        <Text aria-hidden variant="display" maxFontSizeMultiplier={FIXED_SIZE_FONT_SCALE}>
+          :
+        </Text>
+        <TimePartField
+          label={t('editor.reminders.minute')}
+          text={input.minuteText}
+          isInvalid={isMinuteInvalid}
+          hasStepButtons={!isKeyboardVisible}
+          onChangeText={(minuteText) => setInput({ ...input, minuteText })}
+          onStep={(direction) => setInput(stepMinute(input, direction))}
+        />
       </View>
-    </PickerDialog>
+      {isHourInvalid && <FieldError message={t('editor.reminders.hourError', hourRange)} />}
+      {isMinuteInvalid && <FieldError message={t('editor.reminders.minuteError')} />}
+      {input.period !== null && (
+        <SegmentedControl
+          label={t('editor.reminders.period')}
+          options={[
+            { value: 'am', label: t('editor.reminders.am') },
+            { value: 'pm', label: t('editor.reminders.pm') },
+          ]}
+          value={input.period}
+          onChange={(period) => setInput({ ...input, period })}
+        />
+      )}
+      <View style={styles.actions}>
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          isCompact
+          onPress={onDismiss}
+          style={styles.action}
+        />
+        <Button label={t('common.done')} isCompact onPress={submitTime} style={styles.action} />
+      </View>
+    </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { width: CONTENT_WIDTH, gap: SPACING.md },
   fields: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1 },

@@ -62,7 +62,6 @@ export function PausePlanFields({ plan, onChange }: PausePlanFieldsProps): React
       )}
       {editedField !== null && (
         <DatePicker
-          isVisible
           title={t(`manageHabits.pause.${editedField}`)}
           day={plan[editedField]}
           {...dayLimits}
