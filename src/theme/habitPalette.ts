@@ -52,6 +52,11 @@ function ensureContrast(colour: string, background: string, minContrast: number)
   return adjusted;
 }
 
+/** Returns white where it reaches `ICON_CONTRAST` against `background`, and near-black elsewhere. */
+export function getIconColour(background: string): string {
+  return colord(ON_FILL).contrast(background) >= ICON_CONTRAST ? ON_FILL : COLOURS.light.text;
+}
+
 function createHabitPalette(colour: string, scheme: ColourScheme): HabitPalette {
   const { card } = COLOURS[scheme];
   const base = ensureContrast(colour, card, SQUARE_CONTRAST);

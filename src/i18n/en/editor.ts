@@ -19,6 +19,7 @@ export const editor = {
   },
   goal: {
     title: 'Goal',
+    once: 'Once a day',
     count: 'Count',
     minutes: 'Minutes',
     target: 'Target',
@@ -107,7 +108,7 @@ export const editor = {
     weekdays: 'Choose at least one day.',
     hex: 'Enter six digits or letters from A to F, like #0EA5E9.',
     reminders: 'Keep at most {{count}} reminders.',
-    refused: 'Check the fields marked above.',
+    checkFields: 'Check the fields marked above.',
     saveFailed: 'Your changes are still here.',
   },
   colours: {

@@ -22,6 +22,7 @@ export const editor: Translated<typeof english> = {
   },
   goal: {
     title: 'Meta',
+    once: 'Una vez',
     count: 'Cantidad',
     minutes: 'Minutos',
     target: 'Objetivo',
@@ -29,8 +30,8 @@ export const editor: Translated<typeof english> = {
     unit: 'Unidad',
     minutesADay_one: 'minuto al día',
     minutesADay_other: 'minutos al día',
-    noSlipHint: 'Un día sin deslices rellena su casilla solo.',
-    limitHint: 'Un día por debajo del límite rellena su casilla solo.',
+    noSlipHint: 'Cada día sin deslices, la casilla se rellena sola.',
+    limitHint: 'Cada día por debajo del límite, la casilla se rellena sola.',
   },
   schedule: {
     title: 'Frecuencia',
@@ -52,8 +53,8 @@ export const editor: Translated<typeof english> = {
     period: 'AM o PM',
     am: 'AM',
     pm: 'PM',
-    hourError: 'Escribe una hora entre {{first}} y {{last}}.',
-    minuteError: 'Escribe los minutos entre 0 y 59.',
+    hourError: 'Introduce una hora entre {{first}} y {{last}}.',
+    minuteError: 'Introduce los minutos del 0 al 59.',
     pickerTitle: 'Hora del recordatorio',
     change: 'Cambiar el recordatorio: {{time}}',
     remove: 'Quitar el recordatorio: {{time}}',
@@ -68,8 +69,7 @@ export const editor: Translated<typeof english> = {
   rescue: {
     title: 'Paso de rescate',
     hint: 'El día de la semana que más te cuesta, con esto mantienes tu racha.',
-    onceHint:
-      'El día de la semana que más te cuesta, ofrece una versión más pequeña que mantiene tu racha.',
+    onceHint: 'El día que más te cuesta, una versión más pequeña mantiene tu racha.',
     automatic: 'Usar la mitad de la meta',
   },
   startDate: { title: 'Fecha de inicio' },
@@ -111,7 +111,7 @@ export const editor: Translated<typeof english> = {
     weekdays: 'Elige al menos un día.',
     hex: 'Introduce seis cifras o letras de la A a la F, como #0EA5E9.',
     reminders: 'Deja {{count}} recordatorios como máximo.',
-    refused: 'Revisa los campos marcados arriba.',
+    checkFields: 'Revisa los campos marcados arriba.',
     saveFailed: 'Tus cambios siguen aquí.',
   },
   colours: {

@@ -7,7 +7,7 @@ export const reminders: Translated<typeof english> = {
     once: '¿Vamos a por la casilla de hoy?',
     goal: 'Meta de hoy: {{amount}}.',
     progress: 'Hoy llevas {{progress}}.',
-    quit: 'Un día a la vez. Lo haces por ti.',
+    quit: 'Día a día. Lo haces por ti.',
     rescue: '¿Día ajetreado? Con {{amount}} mantienes tu racha.',
     rescueOnce: '¿Día ajetreado? Una versión pequeña también mantiene tu racha.',
     rescueTitle_one: 'Un paso más pequeño mantiene tu racha',

@@ -1,6 +1,6 @@
 import { colord } from 'colord';
 
-import { getHabitPalette } from '../habitPalette';
+import { getHabitPalette, getIconColour } from '../habitPalette';
 import { COLOURS, SWATCHES } from '../tokens';
 
 const HABIT_COLOURS = [...Object.values(SWATCHES), '#FFFFFF', '#000000', '#FFFF00'];
@@ -8,6 +8,10 @@ const HABIT_COLOURS = [...Object.values(SWATCHES), '#FFFFFF', '#000000', '#FFFF0
 function getLowestContrast(colour, backgrounds) {
   return Math.min(...backgrounds.map((background) => colord(colour).contrast(background)));
 }
+
+test.each(HABIT_COLOURS)('the check mark on swatch %s reaches 3:1', (colour) => {
+  expect(getLowestContrast(getIconColour(colour), [colour])).toBeGreaterThanOrEqual(3);
+});
 
 describe.each(['light', 'dark'] as const)('in the %s theme', (scheme) => {
   const colours = COLOURS[scheme];
@@ -26,6 +30,23 @@ describe.each(['light', 'dark'] as const)('in the %s theme', (scheme) => {
   test.each(HABIT_COLOURS)('the check-in label over habit colour %s reaches 4.5:1', (colour) => {
     const { tint, progress } = getHabitPalette(colour, scheme);
     expect(getLowestContrast(colours.text, [tint, progress])).toBeGreaterThanOrEqual(4.5);
+  });
+
+  test.each(HABIT_COLOURS)('the icon on a met goal in habit colour %s reaches 3:1', (colour) => {
+    const { solid, onFill } = getHabitPalette(colour, scheme);
+    expect(getLowestContrast(onFill, [solid])).toBeGreaterThanOrEqual(3);
+  });
+
+  test.each([
+    ['onPrimary', 'primary'],
+    ['text', 'raisedFill'],
+    ['inverseText', 'inverseFill'],
+    ['inverseAccentText', 'inverseFill'],
+    ['secondaryText', 'accentFill'],
+    ['secondaryText', 'warningFill'],
+    ['secondaryText', 'dangerFill'],
+  ])('%s reaches 4.5:1 on %s', (text, fill) => {
+    expect(getLowestContrast(colours[text], [colours[fill]])).toBeGreaterThanOrEqual(4.5);
   });
 
   test.each([

@@ -23,10 +23,11 @@ interface ChoiceGridProps {
 }
 
 const GAP = 6;
+const MAX_COLUMN_COUNT = 8;
 
-/** Returns how many of eight columns fit in `width`, each wide enough for a thumb. */
+/** Returns how many columns fit in `width`, each `MIN_TOUCH_SIZE` wide with its hit slop. */
 export function getColumnCount(width: number): number {
-  return Math.min(8, Math.floor((width + GAP) / MIN_TOUCH_SIZE));
+  return Math.min(MAX_COLUMN_COUNT, Math.floor((width + GAP) / MIN_TOUCH_SIZE));
 }
 
 /** Equal tiles in rows: swatches, icons, weekdays and weekly counts. */

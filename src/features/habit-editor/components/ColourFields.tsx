@@ -12,6 +12,7 @@ import { SPACING, SWATCHES } from '../../../theme/tokens';
 import type { DraftFields } from '../hooks/useEditorForm';
 import { ChoiceGrid, getColumnCount } from './ChoiceGrid';
 import { CustomColourPicker } from './CustomColourPicker';
+import { SwatchCheck } from './SwatchCheck';
 
 const SWATCH_NAMES = Object.keys(SWATCHES) as (keyof typeof SWATCHES)[];
 
@@ -28,7 +29,7 @@ export function ColourFields({ draft, onChange }: DraftFields): ReactElement {
     return {
       label: t(`editor.colours.${name}`),
       isSelected,
-      content: isSelected && <Icon name="check-bold" size={20} colour={palette.onFill} />,
+      content: isSelected && <SwatchCheck colour={colour} />,
       style: { backgroundColor: colour },
       onPress: () => onChange({ colour }),
     };

@@ -3,10 +3,10 @@ import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { useLocalization } from '../../../i18n/LocalizationContext';
-import { Icon } from '../../../shared/components/Icon';
 import { useContentWidth } from '../../../shared/components/Screen';
-import { COLOURS, SWATCHES } from '../../../theme/tokens';
+import { SWATCHES } from '../../../theme/tokens';
 import { ChoiceGrid, getColumnCount } from './ChoiceGrid';
+import { SwatchCheck } from './SwatchCheck';
 
 interface ColourSpectrumProps {
   colour: string;
@@ -32,7 +32,6 @@ function pickHueNames(count: number) {
 export function ColourSpectrum({ colour, onChange }: ColourSpectrumProps): ReactElement {
   const { t } = useLocalization();
   const columnCount = getColumnCount(useContentWidth());
-  const checkColour = COLOURS[colord(colour).isDark() ? 'dark' : 'light'].text;
 
   const choices = SHADES.flatMap(({ name, saturation, lightness }) =>
     pickHueNames(columnCount).map((hueName) => {
@@ -42,7 +41,7 @@ export function ColourSpectrum({ colour, onChange }: ColourSpectrumProps): React
       return {
         label: t(`editor.colour.shades.${name}`, { hue: t(`editor.colours.${hueName}`) }),
         isSelected,
-        content: isSelected && <Icon name="check-bold" size={20} colour={checkColour} />,
+        content: isSelected && <SwatchCheck colour={hex} />,
         style: { backgroundColor: hex },
         onPress: () => onChange(hex),
       };

@@ -23,7 +23,7 @@ function parseColour(text: string): string | null {
 export function CustomColourPicker({ colour, onChange }: CustomColourPickerProps): ReactElement {
   const { t } = useLocalization();
   const [typed, setTyped] = useState<{ text: string; colour: string } | null>(null);
-  // What was typed gives way once the spectrum or a swatch sets another colour.
+  // The typed text is discarded once the spectrum or a swatch sets another colour.
   const text = typed?.colour === colour ? typed.text : colour.toUpperCase();
 
   function handleChangeText(nextText: string) {

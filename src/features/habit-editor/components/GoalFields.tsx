@@ -73,7 +73,7 @@ export function GoalFields({ initialDraft, ...fields }: GoalFieldsProps): ReactE
       <SegmentedControl
         label={t('editor.goal.title')}
         options={[
-          { value: 'once', label: t(isQuit ? 'habit.goal.none' : 'habit.goal.once') },
+          { value: 'once', label: t(isQuit ? 'habit.goal.none' : 'editor.goal.once') },
           { value: 'count', label: t('editor.goal.count') },
           { value: 'minutes', label: t('editor.goal.minutes') },
         ]}

@@ -1,8 +1,9 @@
 import { CommonActions } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { isRejudgingEdit } from '../../../domain/habitEdits';
 import type { HabitSummary } from '../../../domain/summary';
@@ -44,10 +45,12 @@ export function HabitEditor({ initialValues, summary, isDeleted }: HabitEditorPr
   const { values, draftFields, hasChanges } = form;
   const exit = useEditorExit(hasChanges && !isDeleted);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const goalOffsetRef = useRef(0);
+  const animated = !useReducedMotion();
   const [isExpanded, setIsExpanded] = useState(false);
   const [unconfirmedValues, setUnconfirmedValues] = useState<EditorValues | null>(null);
 
-  function save(validValues: EditorValues) {
+  function saveHabit(validValues: EditorValues) {
     setUnconfirmedValues(null);
     const command = summary
       ? editHabit(summary.habit.id, validValues)
@@ -58,12 +61,12 @@ export function HabitEditor({ initialValues, summary, isDeleted }: HabitEditorPr
   function confirmOrSave(validValues: EditorValues) {
     const needsConfirmation = summary !== null && isRejudgingEdit(summary.habit, validValues.draft);
     if (needsConfirmation) setUnconfirmedValues(validValues);
-    else save(validValues);
+    else saveHabit(validValues);
   }
 
   // What was just added to the form is laid out in the next frame.
   function scrollToEnd() {
-    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    requestAnimationFrame(() => scrollRef.current?.scrollToEnd({ animated }));
   }
 
   function expandAndScroll() {
@@ -71,15 +74,17 @@ export function HabitEditor({ initialValues, summary, isDeleted }: HabitEditorPr
     scrollToEnd();
   }
 
-  function revealErrors(errors: FieldErrors<EditorValues>) {
-    const { rescueTarget, ...upperErrors } = errors.draft ?? {};
-    if (Object.keys(upperErrors).length > 0) scrollRef.current?.scrollTo({ y: 0 });
-    else expandAndScroll();
+  function scrollToFirstError({ draft = {} }: FieldErrors<EditorValues>) {
+    const scrollToOffset = (y: number) => scrollRef.current?.scrollTo({ y, animated });
+    if (draft.name) scrollToOffset(0);
+    else if (draft.target || draft.unit || draft.weekdays) scrollToOffset(goalOffsetRef.current);
+    else if (draft.rescueTarget) expandAndScroll();
+    else scrollToEnd();
   }
 
-  function submit() {
+  function submitForm() {
     Keyboard.dismiss();
-    void form.handleSubmit(confirmOrSave, revealErrors)();
+    void form.handleSubmit(confirmOrSave, scrollToFirstError)();
   }
 
   if (isDeleted && exit.status !== 'writing') return <MissingHabit />;
@@ -94,12 +99,12 @@ export function HabitEditor({ initialValues, summary, isDeleted }: HabitEditorPr
           message={t('editor.errors.saveFailed')}
         />
       )}
-      {form.isRefused && <FieldError message={t('editor.errors.refused')} />}
+      {form.hasSubmitErrors && <FieldError message={t('editor.errors.checkFields')} />}
       <Button
         label={t('common.save')}
         colour={values.draft.colour}
         isBusy={exit.status === 'writing'}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );
@@ -109,7 +114,12 @@ export function HabitEditor({ initialValues, summary, isDeleted }: HabitEditorPr
       <FormLayout scrollRef={scrollRef} footer={footer}>
         <IdentityFields {...draftFields} />
         <ColourFields {...draftFields} />
-        <GoalFields {...draftFields} initialDraft={initialValues.draft} />
+        <View
+          testID="goal-fields"
+          onLayout={({ nativeEvent }) => (goalOffsetRef.current = nativeEvent.layout.y)}
+        >
+          <GoalFields {...draftFields} initialDraft={initialValues.draft} />
+        </View>
         <ScheduleFields {...draftFields} firstWeekday={firstWeekday} />
         {summary && (
           <PastDaysSwitch summary={summary} values={values} onChange={form.setApplyToPastDays} />
@@ -139,18 +149,18 @@ export function HabitEditor({ initialValues, summary, isDeleted }: HabitEditorPr
         <RejudgeDialog
           summary={summary}
           values={unconfirmedValues}
-          onConfirm={() => save(unconfirmedValues)}
+          onConfirm={() => saveHabit(unconfirmedValues)}
           onCancel={() => setUnconfirmedValues(null)}
         />
       )}
       <ConfirmDialog
-        isVisible={exit.isAskingToDiscard}
+        isVisible={exit.isConfirmingDiscard}
         title={t('editor.discard.title')}
         message={t('editor.discard.message')}
         confirmLabel={t('editor.discard.confirm')}
         cancelLabel={t('editor.discard.cancel')}
         isDestructive
-        onConfirm={exit.discard}
+        onConfirm={exit.discardChanges}
         onCancel={exit.keepEditing}
       />
     </>

@@ -1,4 +1,4 @@
-import { range, xor } from 'es-toolkit';
+import { range, upperFirst, xor } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { DAYS_PER_WEEK, listWeekdays, type Weekday } from '../../../domain/calendar';
@@ -6,14 +6,15 @@ import { isPerWeek } from '../../../domain/goals';
 import { LIMITS } from '../../../domain/records';
 import { describeSchedule } from '../../../i18n/habitText';
 import { useLocalization } from '../../../i18n/LocalizationContext';
+import { useContentWidth } from '../../../shared/components/Screen';
 import { Section } from '../../../shared/components/Section';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { Text } from '../../../shared/components/Text';
 import { FieldError } from '../../../shared/components/TextField';
 import { useColours, useHabitPalette } from '../../../theme/ThemeProvider';
-import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
+import { FIXED_WIDTH_FONT_SCALE, MIN_TOUCH_SIZE } from '../../../theme/tokens';
 import type { DraftFields } from '../hooks/useEditorForm';
-import { ChoiceGrid } from './ChoiceGrid';
+import { ChoiceGrid, getColumnCount } from './ChoiceGrid';
 import { RuleSummary } from './RuleSummary';
 
 interface ScheduleFieldsProps extends DraftFields {
@@ -21,6 +22,8 @@ interface ScheduleFieldsProps extends DraftFields {
 }
 
 const SCHEDULE_TYPES = ['daily', 'weekdays', 'perWeek'] as const;
+/** Used where seven touch targets do not fit in one row. */
+const WRAPPED_WEEKDAY_COLUMN_COUNT = 4;
 
 export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
   const { draft, errors, onChange, firstWeekday } = props;
@@ -28,18 +31,27 @@ export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
   const { t, formatWeekday } = localization;
   const { subtleFill, secondaryText } = useColours();
   const { fill, onFill } = useHabitPalette(draft.colour);
+  const isWeekWrapped = getColumnCount(useContentWidth()) < DAYS_PER_WEEK;
+  const weekdayWidth = isWeekWrapped ? 'abbreviated' : 'narrow';
 
   const createTile = (text: string, isSelected: boolean) => ({
     isSelected,
     style: { minHeight: MIN_TOUCH_SIZE, backgroundColor: isSelected ? fill : subtleFill },
     content: (
-      <Text variant="action" style={{ color: isSelected ? onFill : secondaryText }}>
+      <Text
+        variant="action"
+        maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
+        style={{ color: isSelected ? onFill : secondaryText }}
+      >
         {text}
       </Text>
     ),
   });
   const weekdayChoices = listWeekdays(firstWeekday).map((weekday) => ({
-    ...createTile(formatWeekday(weekday, 'narrow'), draft.weekdays.includes(weekday)),
+    ...createTile(
+      upperFirst(formatWeekday(weekday, weekdayWidth)),
+      draft.weekdays.includes(weekday),
+    ),
     label: formatWeekday(weekday, 'wide'),
     onPress: () => onChange({ weekdays: xor(draft.weekdays, [weekday]) }),
   }));
@@ -63,7 +75,7 @@ export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
         <ChoiceGrid
           label={t('editor.schedule.weekdays')}
           choices={weekdayChoices}
-          columnCount={DAYS_PER_WEEK}
+          columnCount={isWeekWrapped ? WRAPPED_WEEKDAY_COLUMN_COUNT : DAYS_PER_WEEK}
           allowsMultiple
         />
       )}

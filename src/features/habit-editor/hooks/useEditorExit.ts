@@ -10,12 +10,12 @@ export interface EditorExit {
   status: 'idle' | 'writing' | 'failed';
   /** Runs `command`, then leaves with `action`. Calls made meanwhile are ignored. */
   writeAndLeave(command: Command<unknown>, action: NavigationAction): Promise<void>;
-  isAskingToDiscard: boolean;
-  discard(): void;
+  isConfirmingDiscard: boolean;
+  discardChanges(): void;
   keepEditing(): void;
 }
 
-/** Handles every way out of the editor. While `hasChanges`, going back asks first. */
+/** Closes the editor. While `hasChanges`, going back needs a confirmation. */
 export function useEditorExit(hasChanges: boolean): EditorExit {
   const navigation = useNavigation();
   const { records, reportError } = useServices();
@@ -50,8 +50,8 @@ export function useEditorExit(hasChanges: boolean): EditorExit {
   return {
     status,
     writeAndLeave,
-    isAskingToDiscard: blockedAction !== null,
-    discard() {
+    isConfirmingDiscard: blockedAction !== null,
+    discardChanges() {
       setBlockedAction(null);
       if (blockedAction !== null) navigation.dispatch(blockedAction);
     },

@@ -24,8 +24,8 @@ interface EditorForm {
   hasTooManyReminders: boolean;
   /** Whether saving would store anything new. */
   hasChanges: boolean;
-  /** A save was refused, and a field is still invalid. */
-  isRefused: boolean;
+  /** The form was submitted, and a field is still invalid. */
+  hasSubmitErrors: boolean;
   setReminderTimes(times: string[]): void;
   setApplyToPastDays(applyToPastDays: boolean): void;
   handleSubmit: UseFormHandleSubmit<EditorValues>;
@@ -74,7 +74,7 @@ export function useEditorForm(initialValues: EditorValues): EditorForm {
     draftFields: { draft, errors: errors.draft ?? {}, onChange: changeDraft },
     hasTooManyReminders: errors.reminderTimes !== undefined,
     hasChanges: !isEqual(normalizeValues(values), normalizeValues(initialValues)),
-    isRefused: submitCount > 0 && Object.keys(errors).length > 0,
+    hasSubmitErrors: submitCount > 0 && Object.keys(errors).length > 0,
     setReminderTimes: (times) => setValue('reminderTimes', times, { shouldValidate: true }),
     setApplyToPastDays: (value) => setValue('applyToPastDays', value),
     handleSubmit,
