@@ -66,13 +66,13 @@ interface ChoiceRowProps extends Omit<RowContentProps, 'trailing'> {
 
 export function ChoiceRow(props: ChoiceRowProps): ReactElement {
   const { isSelected, role = 'radio', onPress, ...content } = props;
-  const { accentText, skippedOutline } = useColours();
+  const { accentText, placeholderText } = useColours();
   const icon = isSelected ? 'check-circle' : 'circle-outline';
   return (
     <TouchableRipple role={role} aria-checked={isSelected} onPress={() => onPress()}>
       <RowContent
         {...content}
-        trailing={<Icon name={icon} colour={isSelected ? accentText : skippedOutline} />}
+        trailing={<Icon name={icon} colour={isSelected ? accentText : placeholderText} />}
       />
     </TouchableRipple>
   );

@@ -34,7 +34,7 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <IconButton icon={backIcon} label={backLabel} onPress={navigation.goBack} />
-      <View style={styles.fill}>
+      <View style={styles.headerTitle}>
         {title !== undefined && (
           <Text
             role="heading"
@@ -146,6 +146,7 @@ const useStyles = createThemedStyles((colours) => ({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
   },
+  headerTitle: { flex: 1, paddingRight: SPACING.md },
   tabHeader: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   titleRow: {
     minHeight: MIN_TOUCH_SIZE,

@@ -6,7 +6,7 @@ import { createThemedStyles } from '../../../theme/ThemeProvider';
 import { useAppLockState } from '../hooks/useAppLockState';
 import { LockCover } from './LockCover';
 
-/** Draws above native modals, such as the date picker, which lie outside the view tree. */
+/** Draws above sheet routes, which the native stack can present outside the view tree. */
 function TopLayer({ children }: { children: ReactNode }) {
   // iOS cannot present a modal beside another; on Android the latest modal is the top window.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;

@@ -12,9 +12,7 @@ export function HabitLabel({ habit, detail }: { habit: Habit; detail: string }):
     <View style={styles.label}>
       <IconTile icon={getHabitIcon(habit)} colour={habit.colour} size={38} />
       <View style={styles.texts}>
-        <Text variant="row" numberOfLines={2}>
-          {habit.name}
-        </Text>
+        <Text variant="row">{habit.name}</Text>
         <Text variant="caption" tone="secondaryText">
           {detail}
         </Text>

@@ -14,7 +14,7 @@ async function openSettings(options: Parameters<typeof renderApp>[0] = {}) {
   };
 }
 
-const withinRow = (name: string) => within(screen.getByRole('button', { name }));
+const getRowQueries = (name: string) => within(screen.getByRole('button', { name }));
 
 test('each row opens its screen', async () => {
   const expectedRoutes = {
@@ -59,7 +59,7 @@ test.each([
     prepare: ({ notifier }) => notifier.state.setState({ permissionStatus: status }),
   });
 
-  expect(withinRow('Notifications').getByText(expectedText)).toBeOnTheScreen();
+  expect(getRowQueries('Notifications').getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('shows the plan', async () => {
@@ -94,7 +94,7 @@ test('the week start survives a restart', async () => {
   const { navigate } = await restart();
   await navigate('Tabs', { screen: 'Settings' });
 
-  expect(withinRow('Week start').getByText('Sunday')).toBeOnTheScreen();
+  expect(getRowQueries('Week start').getByText('Sunday')).toBeOnTheScreen();
 });
 
 test('Week start says that weekly goals do not follow it', async () => {

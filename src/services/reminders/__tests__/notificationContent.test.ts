@@ -6,10 +6,10 @@ import { toDayIndex } from '../../../domain/calendar';
 import { createLocalization } from '../../../i18n/localization';
 import { createLocalNotifications, createNotifierLabels } from '../notificationContent';
 
-const english = localize('en-GB');
+const english = createTestLocalization('en-GB');
 const water = buildHabit({ name: 'Water', goalType: 'count', target: 8, unit: 'glasses' });
 
-function localize(languageTag) {
+function createTestLocalization(languageTag) {
   return createLocalization({
     languageTags: [languageTag],
     uses24HourClock: true,
@@ -17,12 +17,12 @@ function localize(languageTag) {
   });
 }
 
-function describeFirst(summaries, { localization = english, hidesNames = false } = {}) {
+function createFirstNotification(summaries, { localization = english, hidesNames = false } = {}) {
   return createLocalNotifications(localization, createPlan(summaries, ['09:00']), hidesNames)[0];
 }
 
 test('a single build habit has its name, its goal and a check-in for that day', () => {
-  expect(describeFirst([buildSummary(water)])).toMatchObject({
+  expect(createFirstNotification([buildSummary(water)])).toMatchObject({
     title: 'Water',
     body: "Today's goal: 8 glasses.",
     habitId: water.id,
@@ -44,18 +44,18 @@ test('a started habit shows its progress, today only', () => {
 });
 
 test('a quit habit has no check-in action', () => {
-  expect(describeFirst([buildSummary(buildHabit({ mode: 'quit' }))]).checkIn).toBeNull();
+  expect(createFirstNotification([buildSummary(buildHabit({ mode: 'quit' }))]).checkIn).toBeNull();
 });
 
 test("a slip does not change a quit habit's text", () => {
   const habit = buildHabit({ mode: 'quit' });
-  const afterSlip = describeFirst([buildSummary(habit, [buildEntry(habit, TODAY)])]);
-  expect(afterSlip).toEqual(describeFirst([buildSummary(habit)]));
+  const afterSlip = createFirstNotification([buildSummary(habit, [buildEntry(habit, TODAY)])]);
+  expect(afterSlip).toEqual(createFirstNotification([buildSummary(habit)]));
 });
 
 test('a shared notification lists five names and has no action', () => {
   const summaries = range(1, 8).map((number) => buildSummary(buildHabit({ name: `H${number}` })));
-  expect(describeFirst(summaries)).toMatchObject({
+  expect(createFirstNotification(summaries)).toMatchObject({
     title: '7 habits for today',
     body: 'H1, H2, H3, H4, H5 and 2 more',
     habitId: null,
@@ -83,13 +83,15 @@ test('the last notification asks to open the app', () => {
 
 test.each([1, 2])('hidden names reveal nothing about %i habits', (habitCount) => {
   const summaries = [water, buildHabit()].slice(0, habitCount).map((habit) => buildSummary(habit));
-  const notification = describeFirst(summaries, { hidesNames: true });
+  const notification = createFirstNotification(summaries, { hidesNames: true });
   expect(JSON.stringify(notification)).not.toMatch(/Water|glasses|Meditate/);
   expect(notification.checkIn).toBeNull();
 });
 
 test('the text follows the language', () => {
-  const notification = describeFirst([buildSummary(water)], { localization: localize('es-ES') });
+  const notification = createFirstNotification([buildSummary(water)], {
+    localization: createTestLocalization('es-ES'),
+  });
   expect(notification.body).toBe('Meta de hoy: 8 glasses.');
 });
 
