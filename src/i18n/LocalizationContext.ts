@@ -8,7 +8,8 @@ export const LocalizationContext: Context<Localization | null> = createContext<L
 
 export function useLocalization(): Localization {
   const localization = use(LocalizationContext);
-  if (localization === null)
-    throw new Error('useLocalization needs a LocalizationContext above it');
+  if (localization === null) {
+    throw new Error('useLocalization was called outside a LocalizationContext provider');
+  }
   return localization;
 }

@@ -3,7 +3,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { upperFirst } from 'es-toolkit';
 
-import { type DayIndex, MINUTES_PER_HOUR, toJsDate, type Weekday } from '../domain/calendar';
+import { type DayIndex, toJsDate, type Weekday } from '../domain/calendar';
 
 export type Language = 'en' | 'es';
 
@@ -59,6 +59,7 @@ const SPANISH_WEEKDAY_INITIALS = 'DLMXJVS';
 
 interface FormatterOptions {
   language: Language;
+  /** The language with its region, if any: `en` or `es-MX`. */
   languageTag: string;
   uses24HourClock: boolean;
 }
@@ -66,11 +67,11 @@ interface FormatterOptions {
 export function createFormatter(options: FormatterOptions): Formatter {
   const { language, languageTag, uses24HourClock } = options;
   const locale = language === 'es' ? es : enUS;
-  const englishPatterns = /^en-(US|CA)/.test(languageTag)
+  const englishPatterns = ['en-US', 'en-CA'].includes(languageTag)
     ? MONTH_FIRST_PATTERNS
     : DAY_FIRST_PATTERNS;
   const patterns = language === 'es' ? SPANISH_PATTERNS : englishPatterns;
-  const numberFormat = new Intl.NumberFormat(language);
+  const numberFormat = new Intl.NumberFormat(languageTag);
 
   return {
     formatDay: (day, style) => upperFirst(format(toJsDate(day), patterns[style], { locale })),
@@ -80,13 +81,8 @@ export function createFormatter(options: FormatterOptions): Formatter {
       return locale.localize.day(weekday, { width });
     },
     formatTime(minuteOfDay) {
-      const time = new Date(
-        2001,
-        0,
-        1,
-        Math.floor(minuteOfDay / MINUTES_PER_HOUR),
-        minuteOfDay % MINUTES_PER_HOUR,
-      );
+      // Only the time is shown, so any date without a DST change serves.
+      const time = new Date(2001, 0, 1, 0, minuteOfDay);
       return format(time, uses24HourClock ? 'HH:mm' : 'h:mm a', { locale });
     },
     formatNumber: (value) => numberFormat.format(value),

@@ -37,12 +37,12 @@ export function describeAmount(
 
 /** "Once a day", "30 minutes" or "Stay under 3 cups". */
 export function describeGoal(localization: Localization, habit: HabitFields, goal: Goal): string {
-  const { t } = localization;
-  if (habit.mode === 'build' && goal.goalType === 'once') return t('habit.goal.once');
-  if (habit.mode === 'build')
-    return describeAmount(localization, habit, goal.goalType, goal.target);
-  if (goal.goalType === 'once') return t('habit.goal.none');
-  const amount = appendShortUnit(localization, String(goal.target), habit, goal.goalType);
+  const { t, formatNumber } = localization;
+  const { goalType, target } = goal;
+  const isBuild = habit.mode === 'build';
+  if (goalType === 'once') return t(isBuild ? 'habit.goal.once' : 'habit.goal.none');
+  if (isBuild) return describeAmount(localization, habit, goalType, target);
+  const amount = appendShortUnit(localization, formatNumber(target), habit, goalType);
   return t('habit.goal.stayUnder', { amount });
 }
 
@@ -95,10 +95,14 @@ export function describeDayProgress(
   if (habit.mode === 'quit') {
     if (!isMet) return t(isToday ? 'habit.progress.slippedToday' : 'habit.progress.slipped');
     if (value === 0) return t('habit.progress.onTrack');
-    return t('habit.progress.onTrackWith', { value: addUnit(String(value)), limit: goal.target });
+    return t('habit.progress.onTrackWith', {
+      value: addUnit(formatNumber(value)),
+      limit: formatNumber(goal.target),
+    });
   }
-  if (goal.goalType !== 'once')
+  if (goal.goalType !== 'once') {
     return addUnit(`${formatNumber(value)}/${formatNumber(goal.target)}`);
+  }
   if (isMet) return t('habit.progress.done');
   return t(isToday ? 'habit.progress.onceToday' : 'habit.progress.notDone');
 }

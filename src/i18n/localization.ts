@@ -27,12 +27,15 @@ export interface Localization extends Formatter {
   deviceLocale: DeviceLocale;
 }
 
-const SUPPORTED_TAG_PATTERN = /^(en|es)(-|$)/;
+/** Matches a supported language with its region, and leaves out any later subtag. */
+const SUPPORTED_TAG_PATTERN = /^(en|es)(-[A-Z]{2}|-\d{3})?\b/;
 
 export function createLocalization(deviceLocale: DeviceLocale): Localization {
   const { languageTags, uses24HourClock } = deviceLocale;
-  const languageTag = languageTags.find((tag) => SUPPORTED_TAG_PATTERN.test(tag)) ?? 'en';
+  const languageTag =
+    languageTags.map((tag) => SUPPORTED_TAG_PATTERN.exec(tag)?.[0]).find(Boolean) ?? 'en';
   const language = languageTag.startsWith('es') ? 'es' : 'en';
+  const formatter = createFormatter({ language, languageTag, uses24HourClock });
   const i18n = createInstance();
   void i18n.init({
     lng: language,
@@ -41,10 +44,7 @@ export function createLocalization(deviceLocale: DeviceLocale): Localization {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
-  return {
-    ...createFormatter({ language, languageTag, uses24HourClock }),
-    t: i18n.t,
-    language,
-    deviceLocale,
-  };
+  // The built-in format constructs and keeps an Intl.NumberFormat for every distinct value.
+  i18n.services.formatter?.add('number', formatter.formatNumber);
+  return { ...formatter, t: i18n.t, language, deviceLocale };
 }

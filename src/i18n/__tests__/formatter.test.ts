@@ -33,9 +33,14 @@ it.each([
   expect(createFormatterFor('en', uses24HourClock).formatTime(minuteOfDay)).toBe(expected);
 });
 
-it('groups digits as the language does', () => {
-  expect(createFormatterFor('en').formatNumber(99_999)).toBe('99,999');
-  expect(createFormatterFor('es').formatNumber(99_999)).toBe('99.999');
+it.each([
+  ['en', '99,999'],
+  ['es', '99.999'],
+  ['es-MX', '99,999'],
+  ['es-419', '99,999'],
+  ['es-ES-u-nu-arab', '99.999'],
+])('groups digits in %s as %s', (languageTag, expected) => {
+  expect(createFormatterFor(languageTag).formatNumber(99_999)).toBe(expected);
 });
 
 it('rounds a share to a whole percentage', () => {
