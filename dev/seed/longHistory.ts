@@ -39,7 +39,7 @@ export function buildLongHistory(
   updatedAt: string,
 ): RecordSet {
   const seed = createSeedBuilder('5eed0002', updatedAt);
-  const rollPercent = createPercentGenerator(1);
+  const generatePercent = createPercentGenerator(1);
   const firstDay = lastDay - size.dayCount + 1;
 
   for (let habitIndex = 0; habitIndex < size.habitCount; habitIndex++) {
@@ -51,7 +51,7 @@ export function buildLongHistory(
     });
     seed.addReminder(habit, `${10 + (habitIndex % 12)}:${habitIndex % 6}0`);
     for (let day = lastDay; day >= firstDay; day--) {
-      const percent = rollPercent();
+      const percent = generatePercent();
       if (percent >= DONE_PERCENT) continue;
       seed.addEntry(habit, day, {
         value: percent < 60 ? habit.target : 1 + (percent % habit.target),

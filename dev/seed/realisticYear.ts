@@ -1,11 +1,13 @@
 import { range } from 'es-toolkit';
 
 import { type DayIndex, getWeekday, toLocalDate } from '../../src/domain/calendar';
+import { findPauseOn } from '../../src/domain/pauses';
 import type { RecordSet } from '../../src/domain/records';
 import { SWATCHES } from '../../src/theme/tokens';
 import { createPercentGenerator, createSeedBuilder } from './seedBuilder';
 
 const DAY_COUNT = 420;
+const RUN_WEEKDAYS = [1, 3, 6];
 const READING_NOTES: [daysAgo: number, text: string][] = [
   [1, 'Finished part two on the train.'],
   [5, 'Library day. Picked up two more.'],
@@ -19,7 +21,7 @@ const READING_NOTES: [daysAgo: number, text: string][] = [
  */
 export function buildRealisticYear(today: DayIndex, updatedAt: string): RecordSet {
   const seed = createSeedBuilder('5eed0001', updatedAt);
-  const rollPercent = createPercentGenerator(2027);
+  const generatePercent = createPercentGenerator(2027);
   const startDate = toLocalDate(today - DAY_COUNT);
 
   const water = seed.addHabit({
@@ -71,25 +73,29 @@ export function buildRealisticYear(today: DayIndex, updatedAt: string): RecordSe
 
   for (const daysAgo of range(1, DAY_COUNT + 1)) {
     const day = today - daysAgo;
-    const isWeakDay = daysAgo % 7 === 0;
-    const isWaterMet = daysAgo <= 12 || isWeakDay || rollPercent() < 80;
-    seed.addEntry(water, day, { value: isWaterMet ? 8 : rollPercent() % 8 });
+    const weekday = getWeekday(day);
+    const isWeakestWeekday = weekday === getWeekday(today);
+    const isWaterMet = daysAgo <= 12 || isWeakestWeekday || generatePercent() < 80;
+    seed.addEntry(water, day, { value: isWaterMet ? 8 : generatePercent() % 8 });
 
     const isReadMet =
-      daysAgo <= 6 || rollPercent() < (isWeakDay ? 35 : 92 - Math.min(daysAgo, 70) / 4);
-    const minutes = isReadMet ? 30 + 5 * (rollPercent() % 4) : 5 * (rollPercent() % 6);
-    seed.addEntry(read, day, { value: minutes, rescued: isWeakDay && minutes === 15 });
+      daysAgo <= 6 || generatePercent() < (isWeakestWeekday ? 35 : 92 - Math.min(daysAgo, 70) / 4);
+    const minutes = isReadMet ? 30 + 5 * (generatePercent() % 4) : 5 * (generatePercent() % 6);
+    seed.addEntry(read, day, { value: minutes, rescued: isWeakestWeekday && minutes === 15 });
 
-    const isRunDay = [1, 3, 6].includes(getWeekday(day));
-    if (rollPercent() < (isRunDay ? (daysAgo < 63 ? 100 : 78) : 12))
-      seed.addEntry(run, day, { value: 1 });
-    if (daysAgo > 41 && daysAgo <= 280 && rollPercent() < daysAgo / 16)
-      seed.addEntry(smoking, day, { value: 1 });
-    const isPaused = daysAgo >= 151 && daysAgo <= 160;
-    if (daysAgo <= 6 || (!isPaused && rollPercent() < 72))
-      seed.addEntry(meditate, day, { value: 1 });
-    if (plants.weekdays.includes(getWeekday(day)) && rollPercent() < 90)
-      seed.addEntry(plants, day, { value: 1 });
+    const runDayPercent = daysAgo < 63 ? 100 : 78;
+    const hasRun = generatePercent() < (RUN_WEEKDAYS.includes(weekday) ? runDayPercent : 12);
+    if (hasRun) seed.addEntry(run, day, { value: 1 });
+
+    const hasSlipped = daysAgo > 41 && daysAgo <= 280 && generatePercent() < daysAgo / 16;
+    if (hasSlipped) seed.addEntry(smoking, day, { value: 1 });
+
+    const isPaused = findPauseOn(meditate, day) !== undefined;
+    const hasMeditated = daysAgo <= 6 || (!isPaused && generatePercent() < 72);
+    if (hasMeditated) seed.addEntry(meditate, day, { value: 1 });
+
+    const hasWatered = plants.weekdays.includes(weekday) && generatePercent() < 90;
+    if (hasWatered) seed.addEntry(plants, day, { value: 1 });
   }
 
   seed.addEntry(water, today, { value: 3 });

@@ -5,9 +5,9 @@ import {
   type Habit,
   type RecordSet,
 } from '../../src/domain/records';
-import { SWATCHES } from '../../src/theme/tokens';
+import { DEFAULT_DRAFT_FIELDS, DEFAULT_STATE_FIELDS } from './habitDefaults';
 
-/** Returns the Lehmer generator of the benchmark's peer data, giving integers from 0 to 99. */
+/** Returns a seeded Lehmer generator of integers from 0 to 99. */
 export function createPercentGenerator(seed: number): () => number {
   let state = seed;
   return () => {
@@ -35,23 +35,11 @@ export function createSeedBuilder(idPrefix: string, updatedAt: string): SeedBuil
     addHabit(fields) {
       const habit: Habit = {
         id: createId(0, records.habits.length),
-        mode: 'build',
-        colour: SWATCHES.green,
-        icon: null,
-        unit: null,
-        goalType: 'once',
-        target: 1,
-        scheduleType: 'daily',
-        weekdays: [],
-        perWeek: 3,
-        rescueTarget: null,
+        ...DEFAULT_DRAFT_FIELDS,
+        ...DEFAULT_STATE_FIELDS,
         sortOrder: records.habits.length,
-        archived: false,
-        pauses: [],
-        goalHistory: [],
         createdAt: `${fields.startDate}T12:00:00.000Z`,
         updatedAt,
-        deletedAt: null,
         ...fields,
       };
       records.habits.push(habit);

@@ -1,13 +1,21 @@
 import { chunk } from 'es-toolkit';
 
 import type { DayIndex } from '../../src/domain/calendar';
-import { COLLECTION_NAMES, type RecordSet, toTimestamp } from '../../src/domain/records';
+import {
+  type AnyRecord,
+  COLLECTION_NAMES,
+  LIMITS,
+  type RecordSet,
+  toTimestamp,
+} from '../../src/domain/records';
+import { truncateText } from '../../src/domain/text';
 import type { Command } from '../../src/services/records/recordsService';
 import type { Services } from '../../src/services/services';
 import { buildLongHistory } from './longHistory';
 import { buildRealisticYear } from './realisticYear';
 
 const CHUNK_SIZE = 5000;
+const LONG_NAME_SUFFIX = 'without fail, whatever the weather brings';
 
 const SEEDS = {
   realisticYear: buildRealisticYear,
@@ -15,7 +23,7 @@ const SEEDS = {
     const records = buildRealisticYear(today, updatedAt);
     const habits = records.habits.map((habit) => ({
       ...habit,
-      name: `${habit.name} without fail, whatever the weather brings`.slice(0, 40).trim(),
+      name: truncateText(`${habit.name} ${LONG_NAME_SUFFIX}`, LIMITS.nameLength),
     }));
     return { ...records, habits };
   },
@@ -30,10 +38,7 @@ export type SeedName = keyof typeof SEEDS;
 export function saveRecords(records: Partial<RecordSet>): Command {
   return async (transaction) => {
     for (const collection of COLLECTION_NAMES) {
-      for (const page of chunk<RecordSet[typeof collection][number]>(
-        records[collection] ?? [],
-        CHUNK_SIZE,
-      )) {
+      for (const page of chunk<AnyRecord>(records[collection] ?? [], CHUNK_SIZE)) {
         await transaction.mergeImported(collection, page);
       }
     }

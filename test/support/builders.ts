@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { range } from 'es-toolkit';
 
+import { DEFAULT_DRAFT_FIELDS, DEFAULT_STATE_FIELDS } from '../../dev/seed/habitDefaults';
 import { toDayIndex, toLocalDate } from '../../src/domain/calendar';
 import { applyEntries, EMPTY_HISTORY } from '../../src/domain/entryHistory';
 import type { DayNote, Entry, Habit, HabitDraft, Reminder } from '../../src/domain/records';
@@ -13,34 +14,17 @@ const TIMESTAMP = '2027-01-01T00:00:00.000Z';
 
 /** A daily, once-a-day build habit that starts today. */
 export function buildDraft(overrides: Partial<HabitDraft> = {}): HabitDraft {
-  return {
-    name: 'Meditate',
-    mode: 'build',
-    colour: '#0EA5E9',
-    icon: null,
-    unit: null,
-    goalType: 'once',
-    target: 1,
-    scheduleType: 'daily',
-    weekdays: [],
-    perWeek: 3,
-    rescueTarget: null,
-    startDate: TODAY,
-    ...overrides,
-  };
+  return { name: 'Meditate', ...DEFAULT_DRAFT_FIELDS, startDate: TODAY, ...overrides };
 }
 
 export function buildHabit(overrides: Partial<Habit> = {}): Habit {
   return {
     id: randomUUID(),
     ...buildDraft(),
+    ...DEFAULT_STATE_FIELDS,
     sortOrder: 0,
-    archived: false,
-    pauses: [],
-    goalHistory: [],
     createdAt: TIMESTAMP,
     updatedAt: TIMESTAMP,
-    deletedAt: null,
     ...overrides,
   };
 }
