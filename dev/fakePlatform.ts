@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createEventChannel } from '../src/services/core/observable';
 import type { AppLifecycle, LifecycleStatus, NetworkStatus } from '../src/services/core/platform';
 
 export interface FakeNetwork extends NetworkStatus {
@@ -18,14 +19,19 @@ export function createFakeNetwork(): FakeNetwork {
 }
 
 export interface FakeLifecycle extends AppLifecycle {
+  /** Notifies subscribers even if `status` is unchanged, so `active` alone simulates a return. */
   setStatus(status: LifecycleStatus): void;
 }
 
 export function createFakeLifecycle(): FakeLifecycle {
-  const state = createStore<LifecycleStatus>(() => 'active');
+  const statusEvents = createEventChannel<LifecycleStatus>();
+  let status: LifecycleStatus = 'active';
   return {
-    setStatus: (status) => state.setState(status, true),
-    getStatus: state.getState,
-    subscribe: (listener) => state.subscribe((status) => listener(status)),
+    getStatus: () => status,
+    subscribe: statusEvents.subscribe,
+    setStatus(nextStatus) {
+      status = nextStatus;
+      statusEvents.emit(status);
+    },
   };
 }

@@ -2,12 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { Square } from '../../src/domain/squares';
 import { buildHabit } from '../support/builders';
+import { countSquares } from '../support/gridQueries';
 import { renderApp } from '../support/renderApp';
-
-function countSquares(state) {
-  const path = screen.queryByTestId(`squares-${state}`, { includeHiddenElements: true });
-  return path?.props.d.match(/M/g).length ?? 0;
-}
 
 test('a daily count habit created in the editor is listed as 0/8', async () => {
   const { user } = await renderApp();

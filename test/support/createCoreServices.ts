@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { Database as SqlJsDatabase } from 'sql.js';
 
+import { createFakeLifecycle } from '../../dev/fakePlatform';
 import { createSqlJsDatabase, openSqlJsConnection } from '../../dev/node/openSqlJsConnection';
 import { createDatabase } from '../../src/db/database';
 import { DEFAULT_SETTINGS, settingsSchema } from '../../src/domain/settings';
 import { createCalendarService } from '../../src/services/calendar/calendarService';
-import { createEventChannel } from '../../src/services/core/observable';
-import type { LifecycleStatus, ReportError } from '../../src/services/core/platform';
+import type { ReportError } from '../../src/services/core/platform';
 import { createStoredValue } from '../../src/services/core/storedValue';
 import { createHabitsService } from '../../src/services/habits/habitsService';
 import { createRecordsService } from '../../src/services/records/recordsService';
@@ -22,7 +22,8 @@ interface CoreServicesOptions {
   timeZone?: string;
 }
 
-function createAdjustableClock(now: string, initialTimeZone: string) {
+/** Returns a clock that advances only through `setNow`. */
+function createManualClock(now: string, initialTimeZone: string) {
   let instant = Date.parse(now);
   let timeZone = initialTimeZone;
   return {
@@ -30,19 +31,6 @@ function createAdjustableClock(now: string, initialTimeZone: string) {
     getTimeZone: () => timeZone,
     setNow: (timestamp: string) => void (instant = Date.parse(timestamp)),
     setTimeZone: (nextTimeZone: string) => void (timeZone = nextTimeZone),
-  };
-}
-
-function createAdjustableLifecycle() {
-  const statusEvents = createEventChannel<LifecycleStatus>();
-  let status: LifecycleStatus = 'active';
-  return {
-    getStatus: () => status,
-    subscribe: statusEvents.subscribe,
-    setStatus(nextStatus: LifecycleStatus) {
-      status = nextStatus;
-      statusEvents.emit(status);
-    },
   };
 }
 
@@ -55,8 +43,8 @@ export async function createCoreServices(options: CoreServicesOptions = {}) {
   const { now = `${TODAY}T12:00:00.000Z`, timeZone = 'UTC', reportError = rethrowError } = options;
   const sqlite = options.sqlite ?? (await createSqlJsDatabase());
   const database = createDatabase(async () => openSqlJsConnection(sqlite));
-  const clock = createAdjustableClock(now, timeZone);
-  const lifecycle = createAdjustableLifecycle();
+  const clock = createManualClock(now, timeZone);
+  const lifecycle = createFakeLifecycle();
   const settings = createStoredValue(database, {
     key: 'settings',
     schema: settingsSchema,

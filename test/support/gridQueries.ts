@@ -15,10 +15,13 @@ export async function pressSquare(column: number, row: number, columnCount = 53)
   await advanceTime();
 }
 
+/** Counts the squares drawn in `state` by the only grid in `container`, the screen by default. */
+export function countSquares(state: SquareState, container = screen.root) {
+  const path = within(container).queryByTestId(`squares-${state}`, { includeHiddenElements: true });
+  return path === null ? 0 : path.props.d.match(/M/g).length;
+}
+
 /** Counts the squares that the large grid on screen draws in `state`. */
 export function countDrawnSquares(state: SquareState) {
-  const path = within(screen.getByTestId('pressable-grid')).queryByTestId(`squares-${state}`, {
-    includeHiddenElements: true,
-  });
-  return path === null ? 0 : path.props.d.match(/M/g).length;
+  return countSquares(state, screen.getByTestId('pressable-grid'));
 }
