@@ -52,8 +52,9 @@ async function captureScene(browser: Browser, url: string, scene: Scene): Promis
   });
   page.on('pageerror', (error) => console.error(`${scene.name}: ${error.message}`));
   page.on('console', (message) => {
-    if (['error', 'warning'].includes(message.type()))
+    if (['error', 'warning'].includes(message.type())) {
       console.error(`${scene.name}: ${message.text()}`);
+    }
   });
   try {
     const session = await page.context().newCDPSession(page);

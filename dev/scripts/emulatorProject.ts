@@ -4,8 +4,7 @@ import path from 'node:path';
 
 import { bundleFunctions } from '../../functions/scripts/bundleFunctions';
 import type { EmulatorPorts } from '../cloud/emulatorAddresses';
-
-const ROOT_DIRECTORY = path.join(__dirname, '../..');
+import { ROOT_DIRECTORY } from './environment';
 
 function createFirebaseConfig(host: string, ports: EmulatorPorts) {
   const { firestoreWebsocket, ...serverPorts } = ports;

@@ -46,8 +46,9 @@ async function inspectBackup(): Promise<void> {
 }
 
 function describeError(error: unknown): string {
-  if (!(error instanceof ImportError))
+  if (!(error instanceof ImportError)) {
     return error instanceof Error ? error.message : String(error);
+  }
   const english = createLocalization({
     languageTags: ['en'],
     uses24HourClock: true,

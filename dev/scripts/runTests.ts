@@ -29,7 +29,13 @@ function listMissingPrerequisites(suiteNames: string[]): string[] {
 }
 
 runScript(async () => {
-  const suiteNames = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
+  const knownNames = Object.keys(SUITES);
+  const suiteNames = process.argv.length > 2 ? process.argv.slice(2) : knownNames;
+  const unknownName = suiteNames.find((name) => !knownNames.includes(name));
+  if (unknownName !== undefined) {
+    console.error(`Unknown suite "${unknownName}"; expected ${knownNames.join(', ')}.`);
+    return 1;
+  }
   const missingPrerequisites = listMissingPrerequisites(suiteNames);
   if (missingPrerequisites.length > 0) {
     console.error(`The tests need ${missingPrerequisites.join(' and ')}.`);
@@ -37,12 +43,8 @@ runScript(async () => {
   }
 
   const failedSuiteNames: string[] = [];
-  for (const name of suiteNames) {
-    const runSuite = SUITES[name];
-    if (runSuite === undefined) {
-      throw new Error(`Unknown suite "${name}"; expected ${Object.keys(SUITES).join(', ')}.`);
-    }
-    if ((await runSuite()) !== 0) failedSuiteNames.push(name);
+  for (const [name, runSuite] of Object.entries(SUITES)) {
+    if (suiteNames.includes(name) && (await runSuite()) !== 0) failedSuiteNames.push(name);
   }
   if (failedSuiteNames.length > 0) console.error(`Failed suites: ${failedSuiteNames.join(', ')}`);
   return failedSuiteNames.length > 0 ? 1 : 0;

@@ -19,8 +19,9 @@ function findLanAddress(): string {
   const address = Object.values(networkInterfaces())
     .flat()
     .find((item) => item?.family === 'IPv4' && !item.internal)?.address;
-  if (address === undefined)
+  if (address === undefined) {
     throw new Error('--lan needs a network interface with an IPv4 address.');
+  }
   return address;
 }
 
