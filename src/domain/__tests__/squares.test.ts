@@ -13,11 +13,12 @@ import { computeSquares, type Squares } from '../squares';
 /** Monday 4 January to Friday 15 January, the day after today. */
 const RANGE = { firstDay: toDayIndex('2027-01-04'), lastDay: toDayIndex('2027-01-15') };
 
-/** Prints a square a day: `.` empty, `1` to `4` a level, `x` missed, `o` skipped. */
-const printSquares = ({ states }: Squares) => Array.from(states, (s) => '.1234xo'[s]).join('');
+/** One character a day: `.` empty, `1` to `4` a level, `x` missed, `o` skipped. */
+const formatSquares = ({ states }: Squares) =>
+  Array.from(states, (state) => '.1234xo'[state]).join('');
 
-function printHabit(habit: Habit, entries: Entry[] = []) {
-  return printSquares(computeSquares(buildSummary(habit, entries).timeline, RANGE));
+function formatHabitSquares(habit: Habit, entries: Entry[] = []) {
+  return formatSquares(computeSquares(buildSummary(habit, entries).timeline, RANGE));
 }
 
 describe('a build habit', () => {
@@ -32,20 +33,22 @@ describe('a build habit', () => {
     [9, '4'],
     [20, '4'],
   ])('shades %i of 9 as level %s', (value, expected) => {
-    expect(printHabit(habit, [buildEntry(habit, TODAY, { value })]).at(-2)).toBe(expected);
+    expect(formatHabitSquares(habit, [buildEntry(habit, TODAY, { value })]).at(-2)).toBe(expected);
   });
 
   it('marks past due days as missed, but not today', () => {
-    expect(printHabit(habit)).toBe('......xxxx..');
+    expect(formatHabitSquares(habit)).toBe('......xxxx..');
   });
 
   it('marks no day as missed between a backfilled entry and the start', () => {
-    expect(printHabit(buildHabit(), [buildEntry(habit, '2027-01-04')])).toBe('4...........');
+    expect(formatHabitSquares(buildHabit(), [buildEntry(habit, '2027-01-04')])).toBe(
+      '4...........',
+    );
   });
 
   it('fills a day that was not due', () => {
     const mondayHabit: Habit = { ...habit, scheduleType: 'weekdays', weekdays: [1] };
-    expect(printHabit(mondayHabit, [buildEntry(habit, '2027-01-13')])).toBe('.......x.4..');
+    expect(formatHabitSquares(mondayHabit, [buildEntry(habit, '2027-01-13')])).toBe('.......x.4..');
   });
 
   it('outlines skipped and paused days that have no progress', () => {
@@ -54,16 +57,18 @@ describe('a build habit', () => {
       buildEntry(habit, '2027-01-10', { value: 0, skipped: true }),
       buildEntry(habit, '2027-01-13', { value: 1 }),
     ];
-    expect(printHabit({ ...habit, pauses }, entries)).toBe('......oxo1o.');
+    expect(formatHabitSquares({ ...habit, pauses }, entries)).toBe('......oxo1o.');
   });
 
   it('leaves paused days before the start empty', () => {
     const pauses = [{ startDate: '2027-01-01', endDate: '2027-01-11' }];
-    expect(printHabit({ ...habit, pauses })).toBe('......ooxx..');
+    expect(formatHabitSquares({ ...habit, pauses })).toBe('......ooxx..');
   });
 
   it('does not draw an entry after today', () => {
-    expect(printHabit(buildHabit(), [buildEntry(habit, '2027-01-15')])).toBe('............');
+    expect(formatHabitSquares(buildHabit(), [buildEntry(habit, '2027-01-15')])).toBe(
+      '............',
+    );
   });
 
   it('lists rescued days for their dot', () => {
@@ -74,12 +79,12 @@ describe('a build habit', () => {
 
   it('does not mark a rescued day with value 0 as missed', () => {
     const entries = [buildEntry(habit, '2027-01-10', { value: 0, rescued: true })];
-    expect(printHabit(habit, entries)).toBe('......1xxx..');
+    expect(formatHabitSquares(habit, entries)).toBe('......1xxx..');
   });
 
   it('marks only the shortfall of a missed week, on its last empty days', () => {
     const weeklyHabit: Habit = { ...habit, scheduleType: 'perWeek', startDate: '2027-01-04' };
-    expect(printHabit(weeklyHabit, [buildEntry(habit, '2027-01-09')])).toBe('....x4x.....');
+    expect(formatHabitSquares(weeklyHabit, [buildEntry(habit, '2027-01-09')])).toBe('....x4x.....');
   });
 });
 
@@ -87,15 +92,17 @@ describe('a quit habit', () => {
   const habit = buildHabit({ mode: 'quit', startDate: '2027-01-10' });
 
   it('fills every day without a slip', () => {
-    expect(printHabit(habit)).toBe('......44444.');
+    expect(formatHabitSquares(habit)).toBe('......44444.');
   });
 
   it('marks a slip as missed, today too', () => {
-    expect(printHabit(habit, [buildEntry(habit, TODAY)])).toBe('......4444x.');
+    expect(formatHabitSquares(habit, [buildEntry(habit, TODAY)])).toBe('......4444x.');
   });
 
   it('leaves days that are not due empty', () => {
-    expect(printHabit({ ...habit, scheduleType: 'weekdays', weekdays: [1] })).toBe('.......4....');
+    expect(formatHabitSquares({ ...habit, scheduleType: 'weekdays', weekdays: [1] })).toBe(
+      '.......4....',
+    );
   });
 });
 
@@ -109,7 +116,7 @@ describe('the overview', () => {
       getTimeline(habit, buildEntries(habit, firstDate, '2027-01-13')),
     );
     const counts = countOverview(timelines, RANGE);
-    expect(printSquares(computeOverviewSquares(counts, RANGE, toDayIndex(TODAY)))).toBe(
+    expect(formatSquares(computeOverviewSquares(counts, RANGE, toDayIndex(TODAY)))).toBe(
       '.....x1234..',
     );
   });

@@ -11,7 +11,7 @@ import { COLLECTION_NAMES, getNextUpdatedAt, timestampSchema } from '../../../..
 import { buildExportFile, getProblem, parseFile, parseHabit } from '../../__tests__/importFixtures';
 
 const habit = buildHabit();
-const ADDED_HABIT_FIELDS = ['startDate', 'icon', 'unit', 'pauses', 'goalHistory'];
+const OPTIONAL_HABIT_FIELDS = ['startDate', 'icon', 'unit', 'pauses', 'goalHistory'];
 
 function buildHabitFile(fields) {
   return buildExportFile({ habits: [{ ...habit, ...fields }] });
@@ -21,7 +21,7 @@ test('optional fields take their defaults', async () => {
   const entry = buildEntry(habit, TODAY);
   const reminder = buildReminder(habit, '08:00');
   const file = buildExportFile({
-    habits: [omit(habit, ADDED_HABIT_FIELDS)],
+    habits: [omit(habit, OPTIONAL_HABIT_FIELDS)],
     entries: [omit(entry, ['skipped'])],
     reminders: [{ ...omit(reminder, ['updatedAt', 'deletedAt']), notificationIds: ['a'] }],
   });
