@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 
 import type { StoreBehaviour } from '../../../../dev/billing/fakeBilling';
 import { buildHabit } from '../../../../test/support/builders';
@@ -28,14 +29,14 @@ async function startTrial(behaviour: StoreBehaviour) {
 }
 
 describe('offerings', () => {
-  it('shows the trial badge, the renewal terms and the sync limit', async () => {
+  it.each([
+    ['the trial badge', '7-day trial'],
+    ['the renewal terms', /renews every month until you cancel in the App Store/],
+    ['the devices that sync', 'Sync across your Apple devices'],
+  ])('shows %s', async (_description, text) => {
     await renderPaywall();
 
-    expect(await screen.findByText('7-day trial')).toBeOnTheScreen();
-    expect(
-      screen.getByText(/renews every month until you cancel in the App Store/),
-    ).toBeOnTheScreen();
-    expect(screen.getByText('Sync across your Apple devices')).toBeOnTheScreen();
+    expect(await screen.findByText(text)).toBeOnTheScreen();
   });
 
   it('offers no trial to a former subscriber', async () => {
@@ -73,6 +74,17 @@ describe('offerings', () => {
 
     await advanceTime(10_000);
     expect(screen.getByText('Store unavailable, try again')).toBeOnTheScreen();
+  });
+
+  it('restarts the timeout when a changed entitlement reloads the offerings', async () => {
+    const { device } = await renderPaywall();
+    await advanceTime(10_000);
+    jest.spyOn(device.billing, 'getOfferings').mockReturnValue(new Promise(noop));
+
+    act(() => device.billing.setOwnership('expired'));
+    await advanceTime();
+
+    expect(screen.getByText('Connecting to the store…')).toBeOnTheScreen();
   });
 });
 
@@ -235,10 +247,13 @@ describe('Plan', () => {
 it.each([
   ['Terms', /Refunds are handled by the App Store/],
   ['Privacy', /your iCloud account is available/],
-])('opens %s from the paywall, in the words of the platform', async (name, text) => {
-  const { user } = await renderPaywall();
+])(
+  'opens %s from the paywall, with the store and account names of the platform',
+  async (name, text) => {
+    const { user } = await renderPaywall();
 
-  await user.press(screen.getByRole('link', { name }));
+    await user.press(screen.getByRole('link', { name }));
 
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  },
+);

@@ -17,26 +17,27 @@ export function useCatalog(): CatalogQuery {
   const { entitlement, lifecycle, reportError } = useServices();
   const productId = useAppStore((state) => state.entitlement.productId);
   const [attempt, setAttempt] = useState(0);
-  const [timedOutAttempt, setTimedOutAttempt] = useState<number | null>(null);
+  const [timedOutKey, setTimedOutKey] = useState<string | null>(null);
+  // Trial eligibility depends on past purchases, and `refetch` would only join a stalled request.
+  const requestKey = `${productId}/${attempt}`;
 
   const { data, isError, refetch } = useQuery({
-    // Trial eligibility depends on past purchases, and `refetch` would only join a stalled request.
-    queryKey: ['catalog', productId, attempt],
+    queryKey: ['catalog', requestKey],
     queryFn: () => entitlement.getCatalog(),
     gcTime: 0,
     retry: false,
   });
 
   useEffect(() => {
-    const timer = setTimeout(() => setTimedOutAttempt(attempt), STORE_TIMEOUT_MILLISECONDS);
+    const timer = setTimeout(() => setTimedOutKey(requestKey), STORE_TIMEOUT_MILLISECONDS);
     return () => clearTimeout(timer);
-  }, [attempt]);
+  }, [requestKey]);
 
   useEffect(() => subscribeToForeground(lifecycle, () => void refetch()), [lifecycle, refetch]);
 
   return {
     catalog: data,
-    isUnavailable: data === undefined && (isError || timedOutAttempt === attempt),
+    isUnavailable: data === undefined && (isError || timedOutKey === requestKey),
     retry() {
       setAttempt(attempt + 1);
       entitlement.refresh().catch(reportError);
