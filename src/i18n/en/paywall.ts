@@ -40,12 +40,20 @@ export const paywall = {
   saving: 'Save {{percent}}',
   planRequired: 'Yeartile needs a plan.',
   purchasing: 'Waiting for the store…',
+  cancelled: "Purchase cancelled. You haven't been charged.",
   outcome: {
-    cancelled: "Purchase cancelled. You haven't been charged.",
-    refused:
-      'The store declined the purchase. Check your payment method and purchase restrictions, then try again.',
-    failed: "The purchase didn't finish. Try again, or tap Restore if you were charged.",
-    pending: 'Waiting for approval. Your purchase unlocks by itself once the store confirms it.',
+    refused: {
+      title: 'The store declined the purchase',
+      message: 'Check your payment method and purchase restrictions, then try again.',
+    },
+    failed: {
+      title: "The purchase didn't finish",
+      message: 'Try again, or tap Restore if you were charged.',
+    },
+    pending: {
+      title: 'Waiting for approval',
+      message: 'Your purchase unlocks by itself once the store confirms it.',
+    },
   },
   restoreOutcome: {
     restored: 'Your purchase is restored.',

@@ -46,12 +46,20 @@ export const paywall: Translated<typeof english> = {
   saving: 'Ahorra un {{percent}}',
   planRequired: 'Yeartile requiere un plan.',
   purchasing: 'Esperando a la tienda…',
+  cancelled: 'Compra cancelada. No se te ha cobrado nada.',
   outcome: {
-    cancelled: 'Compra cancelada. No se te ha cobrado nada.',
-    refused:
-      'La tienda rechazó la compra. Revisa tu método de pago y las restricciones de compra, e inténtalo de nuevo.',
-    failed: 'La compra no se completó. Inténtalo de nuevo o toca Restaurar si se te cobró.',
-    pending: 'Pendiente de aprobación. Tu compra se activará sola cuando la tienda la confirme.',
+    refused: {
+      title: 'La tienda rechazó la compra',
+      message: 'Revisa tu método de pago y las restricciones de compra, e inténtalo de nuevo.',
+    },
+    failed: {
+      title: 'La compra no se completó',
+      message: 'Inténtalo de nuevo o toca Restaurar si se te cobró.',
+    },
+    pending: {
+      title: 'Pendiente de aprobación',
+      message: 'Tu compra se activará sola cuando la tienda la confirme.',
+    },
   },
   restoreOutcome: {
     restored: 'Tu compra se ha restaurado.',
@@ -86,7 +94,7 @@ export const paywall: Translated<typeof english> = {
       monthly: 'Pro mensual',
       yearly: 'Pro anual',
       lifetime: 'Pro de por vida',
-      grandfathered: 'Pro de los inicios',
+      grandfathered: 'Pro de cortesía',
     },
     detail: {
       none: 'Elige un plan para usar Yeartile',

@@ -15,7 +15,12 @@ export function PaywallHeader(): ReactElement {
   return (
     <View style={styles.header}>
       <AppLogo size={36} />
-      <Text variant="header" maxFontSizeMultiplier={FIXED_SIZE_FONT_SCALE} style={styles.title}>
+      <Text
+        role="heading"
+        variant="header"
+        maxFontSizeMultiplier={FIXED_SIZE_FONT_SCALE}
+        style={styles.title}
+      >
         {t('paywall.title')}
       </Text>
       <Button

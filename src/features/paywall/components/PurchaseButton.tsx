@@ -5,7 +5,7 @@ import type { Offering } from '../../../services/billing/billing';
 import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
 import { useAppStore } from '../../../store/AppContext';
-import { NOTICE_KINDS, type Purchase } from '../hooks/usePurchase';
+import type { Purchase } from '../hooks/usePurchase';
 
 interface PurchaseButtonProps {
   purchase: Purchase;
@@ -32,9 +32,10 @@ export function PurchaseButton({
     <>
       {outcome !== null && (
         <Notice
-          kind={NOTICE_KINDS[outcome]}
+          kind={outcome === 'pending' ? 'info' : 'error'}
           icon={outcome === 'pending' ? 'clock-outline' : undefined}
-          title={t(`paywall.outcome.${outcome}`)}
+          title={t(`paywall.outcome.${outcome}.title`)}
+          message={t(`paywall.outcome.${outcome}.message`)}
         />
       )}
       <Button

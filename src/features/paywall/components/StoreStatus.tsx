@@ -15,7 +15,7 @@ interface StoreStatusProps {
   onRetry(): void;
 }
 
-/** Stands in for the plans until the store has returned them. */
+/** Replaces the plans until the store has returned them. */
 export function StoreStatus({ isUnavailable, onRetry }: StoreStatusProps): ReactElement {
   const { t } = useLocalization();
   const store = useStoreName();

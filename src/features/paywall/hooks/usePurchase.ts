@@ -3,18 +3,10 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { useAppStore } from '../../../store/AppContext';
-import type { PurchaseOutcome } from '../../../store/slices/entitlementSlice';
-
-export const NOTICE_KINDS = {
-  cancelled: 'info',
-  refused: 'error',
-  failed: 'error',
-  pending: 'info',
-} as const;
 
 export interface Purchase {
-  /** Why the last purchase has not completed. */
-  outcome: Exclude<PurchaseOutcome, 'purchased'> | null;
+  /** Why the last purchase has not completed, unless the user cancelled it. */
+  outcome: 'refused' | 'failed' | 'pending' | null;
   start(productId: string): Promise<void>;
 }
 
@@ -22,18 +14,20 @@ export function usePurchase(): Purchase {
   const { t } = useLocalization();
   const hasPendingPurchase = useAppStore((state) => state.pendingProductId !== null);
   const purchaseProduct = useAppStore((state) => state.purchaseProduct);
-  const [lastOutcome, setLastOutcome] = useState<Purchase['outcome']>(null);
+  const showMessage = useAppStore((state) => state.showMessage);
+  const [failure, setFailure] = useState<'refused' | 'failed' | null>(null);
 
   return {
-    outcome: lastOutcome ?? (hasPendingPurchase ? 'pending' : null),
+    outcome: failure ?? (hasPendingPurchase ? 'pending' : null),
     async start(productId) {
-      setLastOutcome(null);
+      setFailure(null);
       const outcome = await purchaseProduct(productId);
-      if (outcome === null || outcome === 'purchased') return;
-      setLastOutcome(outcome);
-      // An error notice announces itself.
-      if (NOTICE_KINDS[outcome] === 'error') return;
-      AccessibilityInfo.announceForAccessibility(t(`paywall.outcome.${outcome}`));
+      if (outcome === 'refused' || outcome === 'failed') setFailure(outcome);
+      if (outcome === 'cancelled') showMessage({ text: t('paywall.cancelled') });
+      // Only an error notice announces itself.
+      if (outcome === 'pending') {
+        AccessibilityInfo.announceForAccessibility(t('paywall.outcome.pending.title'));
+      }
     },
   };
 }

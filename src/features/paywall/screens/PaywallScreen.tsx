@@ -21,9 +21,9 @@ import { usePurchase } from '../hooks/usePurchase';
 import { useStoreName } from '../hooks/useStoreName';
 import { findOffering, hasTrial } from '../offers';
 
-// Window heights in dp, divided by the font scale. Below the first, the plans need the picture's
-// space; below the second, a pinned purchase button would cover them.
-const MIN_HEIGHT_FOR_PICTURE = 760;
+// Window heights in dp, divided by the font scale. Below the first, the plans need the
+// illustration's space; below the second, a pinned purchase button would cover them.
+const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
 const MIN_HEIGHT_FOR_FOOTER = 620;
 
 /** Returns null for a new user. */
@@ -63,7 +63,8 @@ export function PaywallScreen(): ReactElement {
   const offering = catalog && (findOffering(catalog.offerings, chosenPlan) ?? catalog.offerings[0]);
   const isTrial = catalog && offering ? hasTrial(catalog, offering.plan) : false;
   const isNewUser = lockReason === null;
-  const hasPicture = height / fontScale >= MIN_HEIGHT_FOR_PICTURE && purchase.outcome === null;
+  const hasIllustration =
+    height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && purchase.outcome === null;
   const isFooterPinned = height / fontScale >= MIN_HEIGHT_FOR_FOOTER;
   const footer = (
     <>
@@ -80,7 +81,7 @@ export function PaywallScreen(): ReactElement {
   return (
     <LaunchCheck>
       <Screen header={<PaywallHeader />} footer={isFooterPinned && footer}>
-        {hasPicture && <FadingGrid />}
+        {hasIllustration && <FadingGrid />}
         <Text role="heading" variant="headline" maxFontSizeMultiplier={1.4}>
           {isNewUser ? t('paywall.headline') : t(`paywall.locked.${lockReason}.title`)}
         </Text>
