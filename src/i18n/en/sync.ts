@@ -25,7 +25,7 @@ export const sync = {
     identity: "Your {{account}} couldn't be confirmed. Check that you're signed in on this device.",
     purchase: "Your plan couldn't be confirmed with the store, so changes can't upload yet.",
     notGrandfathered:
-      'Your free Pro includes sync only with a {{account}} that has synced since before Pro began. Choose that account if you have one, or use Export to keep a copy.',
+      'Your free Pro syncs only with a {{account}} that you used here before Pro began. Choose that account if you have one.',
     refused: "The cloud didn't accept some changes.",
     quota: 'The cloud has reached its usage limit for now.',
     timeout: 'The cloud took too long to answer.',
@@ -47,6 +47,7 @@ export const sync = {
       'This device is no longer connected, usually because the cloud data was deleted on another one. Your habits are still here.',
   },
   turnOn: 'Turn on sync',
+  export: 'Export a copy',
   invitation: {
     message: 'Use your Google account to keep your habits on all your Android devices.',
     accept: 'Set up sync',
@@ -82,10 +83,7 @@ export const sync = {
     grandfatheredMessage:
       "Your free Pro is recorded in this cloud data. This device keeps Pro, but it can't upload again, and Restore won't find Pro on a new device.",
     billingTitle: "This doesn't cancel a subscription",
-    billingMessage: {
-      ios: 'Billing continues until you cancel in the App Store.',
-      android: 'Billing continues until you cancel in Google Play.',
-    },
+    billingMessage: 'Billing continues until you cancel in {{store}}.',
     done: 'Cloud data deleted',
     failed: "Your cloud data couldn't be deleted",
   },

@@ -29,7 +29,7 @@ export const sync: Translated<typeof english> = {
       'No se pudo confirmar tu {{account}}. Comprueba que has iniciado sesión en este dispositivo.',
     purchase: 'No se pudo confirmar tu plan con la tienda, así que aún no se pueden subir cambios.',
     notGrandfathered:
-      'Tu Pro gratuito solo incluye la sincronización con una {{account}} que ya sincronizaba antes de que existiera Pro. Elígela si la tienes, o usa Exportar para guardar una copia.',
+      'Tu Pro gratuito solo sincroniza con una {{account}} que ya usaras aquí antes de que existiera Pro. Elígela si la tienes.',
     refused: 'La nube no aceptó algunos cambios.',
     quota: 'La nube ha alcanzado su límite de uso por ahora.',
     timeout: 'La nube tardó demasiado en responder.',
@@ -41,7 +41,7 @@ export const sync: Translated<typeof english> = {
     notConfigured:
       'Esta versión de la app no puede sincronizar. Tus hábitos se quedan en este dispositivo.',
     notEntitled: 'La sincronización es parte de Pro. Se activa mientras tengas un plan.',
-    switchedOff: 'Los cambios se quedan en este dispositivo hasta que la actives.',
+    switchedOff: 'Los cambios se quedan en este dispositivo hasta que actives la sincronización.',
     signedOut:
       'Para sincronizar, inicia sesión en tu {{account}} desde los Ajustes del dispositivo.',
     notAuthorized:
@@ -54,6 +54,7 @@ export const sync: Translated<typeof english> = {
       'Este dispositivo ya no está conectado, normalmente porque los datos de la nube se eliminaron desde otro. Tus hábitos siguen aquí.',
   },
   turnOn: 'Activar la sincronización',
+  export: 'Exportar una copia',
   invitation: {
     message: 'Usa tu cuenta de Google para tener tus hábitos en todos tus dispositivos Android.',
     accept: 'Configurar',
@@ -89,10 +90,7 @@ export const sync: Translated<typeof english> = {
     grandfatheredMessage:
       'Tu Pro gratuito está registrado en estos datos. Este dispositivo conserva Pro, pero no podrá volver a subir cambios, y Restaurar no encontrará Pro en uno nuevo.',
     billingTitle: 'Esto no cancela una suscripción',
-    billingMessage: {
-      ios: 'El cobro continúa hasta que la canceles en el App Store.',
-      android: 'El cobro continúa hasta que la canceles en Google Play.',
-    },
+    billingMessage: 'El cobro continúa hasta que la canceles en {{store}}.',
     done: 'Datos de la nube eliminados',
     failed: 'No se pudieron eliminar tus datos de la nube',
   },

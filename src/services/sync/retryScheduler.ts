@@ -3,7 +3,7 @@ import { random } from 'es-toolkit';
 import { MILLISECONDS_PER_MINUTE } from '../../domain/calendar';
 import type { Observable } from '../core/observable';
 import type { AppLifecycle, Unsubscribe } from '../core/platform';
-import type { SyncState } from './syncState';
+import { isPermanentError, type SyncState } from './syncState';
 
 const FIRST_RETRY_MILLISECONDS = 5000;
 const MAX_RETRY_MILLISECONDS = 5 * MILLISECONDS_PER_MINUTE;
@@ -41,8 +41,7 @@ export function watchForRetries({ state, lifecycle, synchronize }: RetryOptions)
 
   function updateTimer() {
     const { status } = state.getState();
-    const isPermanentError = status.kind === 'error' && status.cause === 'notGrandfathered';
-    if (status.kind === 'idle' || status.kind === 'off' || isPermanentError) {
+    if (status.kind === 'idle' || status.kind === 'off' || isPermanentError(status)) {
       cancelRetry();
       retryCount = 0;
     } else if (status.kind !== 'syncing' && !isStopped) {

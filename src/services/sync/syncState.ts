@@ -37,3 +37,8 @@ export interface SyncState {
   /** This device has never pulled, and its first attempt is under way. */
   isAwaitingFirstPull: boolean;
 }
+
+/** Returns whether `status` is an error that no retry with the same account can clear. */
+export function isPermanentError(status: SyncStatus): boolean {
+  return status.kind === 'error' && status.cause === 'notGrandfathered';
+}

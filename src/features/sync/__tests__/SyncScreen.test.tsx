@@ -14,7 +14,7 @@ async function openSyncScreen(options = {}) {
   await advanceTime(1000);
   await app.navigate('Sync');
 
-  async function press(name) {
+  async function pressButton(name) {
     await app.user.press(screen.getByRole('button', { name }));
     await advanceTime();
   }
@@ -31,7 +31,7 @@ async function openSyncScreen(options = {}) {
 
   const countCloudHabits = (accountName = 'first') =>
     app.device.memoryCloud.getAccount(accountName).collections.habits.listAll().length;
-  return { ...app, press, checkIn, changeDevice, countCloudHabits };
+  return { ...app, pressButton, checkIn, changeDevice, countCloudHabits };
 }
 
 function expectStatus(name) {
@@ -39,10 +39,14 @@ function expectStatus(name) {
 }
 
 it('shows the time of the last sync when up to date', async () => {
-  const { store } = await openSyncScreen();
+  await openSyncScreen();
 
   expectStatus('Up to date');
   expect(screen.getByLabelText('Last sync: 09:00')).toBeOnTheScreen();
+});
+
+it('summarizes an idle status with the time of the last sync', async () => {
+  const { store } = await openSyncScreen();
   expect(store.getState().describeSyncStatus()).toBe('Up to date · 09:00');
 });
 
@@ -52,40 +56,83 @@ it('adds the date to a last sync before today', async () => {
   expect(store.getState().describeLastSync()).toBe('14 January, 09:00');
 });
 
-it('counts the waiting changes while offline, and is up to date after reconnecting', async () => {
-  const { checkIn, changeDevice, store } = await openSyncScreen();
-  await changeDevice(({ network }) => network.setOnline(false));
-  await checkIn();
-  expectStatus('Offline');
-  expect(screen.getByLabelText('Changes waiting: 1')).toBeOnTheScreen();
-  expect(store.getState().describeSyncStatus()).toBe('Offline · 1 change waiting');
+describe('after an offline check-in', () => {
+  async function checkInOffline() {
+    const app = await openSyncScreen();
+    await app.changeDevice(({ network }) => network.setOnline(false));
+    await app.checkIn();
+    return app;
+  }
 
-  await changeDevice(({ network }) => network.setOnline(true));
+  it('counts the waiting changes', async () => {
+    await checkInOffline();
 
-  expectStatus('Up to date');
+    expectStatus('Offline');
+    expect(screen.getByLabelText('Changes waiting: 1')).toBeOnTheScreen();
+  });
+
+  it('summarizes the status with the count', async () => {
+    const { store } = await checkInOffline();
+    expect(store.getState().describeSyncStatus()).toBe('Offline · 1 change waiting');
+  });
+
+  it('is up to date after reconnecting', async () => {
+    const { changeDevice } = await checkInOffline();
+
+    await changeDevice(({ network }) => network.setOnline(true));
+
+    expectStatus('Up to date');
+  });
 });
 
-it('names the cause of an error, and recovers on Retry', async () => {
-  const { device, checkIn, press } = await openSyncScreen();
-  device.memoryCloud.getAccount('first').entitlement = null;
-  device.billing.setBehaviour('fail');
-  await checkIn();
-  expectStatus('Error');
-  expect(screen.getByText(/Your plan couldn't be confirmed/)).toBeOnTheScreen();
+describe('after a failed purchase verification', () => {
+  async function failVerification() {
+    const app = await openSyncScreen();
+    app.device.memoryCloud.getAccount('first').entitlement = null;
+    app.device.billing.setBehaviour('fail');
+    await app.checkIn();
+    return app;
+  }
 
-  device.billing.setBehaviour('normal');
-  await press('Retry');
+  it('names the cause', async () => {
+    await failVerification();
 
-  expectStatus('Up to date');
+    expectStatus('Error');
+    expect(screen.getByText(/Your plan couldn't be confirmed/)).toBeOnTheScreen();
+  });
+
+  it('recovers on Retry', async () => {
+    const { device, pressButton } = await failVerification();
+
+    device.billing.setBehaviour('normal');
+    await pressButton('Retry');
+
+    expectStatus('Up to date');
+  });
+});
+
+it('offers Export in place of Retry when the server does not grandfather the account', async () => {
+  const { pressButton, navigationRef } = await openSyncScreen({
+    ownership: 'grandfathered',
+    dependencies: { platform: 'android' },
+    prepare: ({ billing }) => {
+      jest.spyOn(billing, 'getPurchaseProof').mockResolvedValue({ kind: 'playInstall' });
+    },
+  });
+  expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
+
+  await pressButton('Export a copy');
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Export');
 });
 
 it('switches sync off and on', async () => {
-  const { press } = await openSyncScreen();
+  const { pressButton } = await openSyncScreen();
   fireEvent(screen.getByLabelText('Sync this device'), 'valueChange', false);
   await advanceTime();
   expectStatus('Sync off');
 
-  await press('Turn on sync');
+  await pressButton('Turn on sync');
 
   expectStatus('Up to date');
 });
@@ -100,59 +147,66 @@ it('tells a signed-out user how to turn sync on', async () => {
 });
 
 it('uploads to a changed account only after the user confirms', async () => {
-  const { changeDevice, press, countCloudHabits } = await openSyncScreen();
+  const { changeDevice, pressButton, countCloudHabits } = await openSyncScreen();
   await changeDevice(({ cloudIdentity }) =>
     cloudIdentity.state.setState({ accountName: 'second' }),
   );
-  await press('Turn on sync');
+  await pressButton('Turn on sync');
   expect(countCloudHabits('second')).toBe(0);
 
-  await press('Sync');
+  await pressButton('Sync');
 
   expect(countCloudHabits('second')).toBe(1);
 });
 
 it('lets an Android user opt in', async () => {
-  const { press, countCloudHabits } = await openSyncScreen({
+  const { pressButton, countCloudHabits } = await openSyncScreen({
     dependencies: { platform: 'android' },
     prepare: ({ cloudIdentity }) => cloudIdentity.state.setState({ isAuthorized: false }),
   });
   expect(screen.getByText(/Choose your Google account/)).toBeOnTheScreen();
 
-  await press('Turn on sync');
+  await pressButton('Turn on sync');
 
   expect(countCloudHabits()).toBe(1);
 });
 
-it('deletes cloud data after the plan has expired, with a warning about billing', async () => {
-  const { changeDevice, navigate, press, countCloudHabits } = await openSyncScreen();
+it('warns that deleting cloud data does not cancel a subscription', async () => {
+  const { pressButton } = await openSyncScreen();
+
+  await pressButton('Delete cloud data');
+
+  expect(screen.getByText(/^Billing continues until you cancel in /)).toBeOnTheScreen();
+});
+
+it('deletes cloud data after the plan has expired', async () => {
+  const { changeDevice, navigate, pressButton, countCloudHabits } = await openSyncScreen();
   await changeDevice(({ billing }) => billing.setOwnership('expired'));
   await navigate('Sync');
-  await press('Delete cloud data');
-  expect(screen.getByText(/Billing continues until you cancel/)).toBeOnTheScreen();
+  await pressButton('Delete cloud data');
   expect(countCloudHabits()).toBe(1);
 
-  await press('Delete');
+  await pressButton('Delete');
 
   expect(countCloudHabits()).toBe(0);
   expect(screen.getByText(/Your cloud data was deleted/)).toBeOnTheScreen();
 });
 
 it('says why cloud data cannot be deleted while offline', async () => {
-  const { changeDevice, press } = await openSyncScreen();
+  const { changeDevice, pressButton } = await openSyncScreen();
   await changeDevice(({ network }) => network.setOnline(false));
 
-  await press('Delete cloud data');
-  await press('Delete');
+  await pressButton('Delete cloud data');
+  await pressButton('Delete');
 
   expect(screen.getByText('Connect to the internet, then try again.')).toBeOnTheScreen();
 });
 
 it('warns a grandfathered Android user that a deletion ends sync', async () => {
   const dependencies = { platform: 'android' };
-  const { press } = await openSyncScreen({ ownership: 'grandfathered', dependencies });
+  const { pressButton } = await openSyncScreen({ ownership: 'grandfathered', dependencies });
 
-  await press('Delete cloud data');
+  await pressButton('Delete cloud data');
 
   expect(screen.getByText("You won't be able to sync again")).toBeOnTheScreen();
 });

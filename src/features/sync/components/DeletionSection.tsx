@@ -55,7 +55,9 @@ export function DeletionSection(): ReactElement {
           <Notice
             kind="warning"
             title={t('sync.deletion.billingTitle')}
-            message={t(`sync.deletion.billingMessage.${platform}`)}
+            message={t('sync.deletion.billingMessage', {
+              store: t(`paywall.storeName.${platform}`),
+            })}
           />
         )}
         {deletion.failureMessage !== null && (

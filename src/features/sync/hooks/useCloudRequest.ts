@@ -21,8 +21,6 @@ export function useCloudRequest(request: () => Promise<unknown>): CloudRequest {
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: request,
     onError: (cause) => reportError(cause),
-    // The service checks the network itself. A paused deletion must never start later on its own.
-    networkMode: 'always',
     gcTime: 0,
   });
 

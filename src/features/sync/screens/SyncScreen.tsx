@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
 import { useLocalization } from '../../../i18n/LocalizationContext';
-import type { SyncOffReason } from '../../../services/sync/syncState';
+import { isPermanentError, type SyncOffReason } from '../../../services/sync/syncState';
 import { Button } from '../../../shared/components/Button';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { ListRow, SwitchRow } from '../../../shared/components/ListRow';
 import { Notice } from '../../../shared/components/Notice';
 import { Screen, ScreenHeader } from '../../../shared/components/Screen';
 import { ListSection } from '../../../shared/components/Section';
+import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useAppStore, useServices } from '../../../store/AppContext';
 import { SWATCHES } from '../../../theme/tokens';
 import { DeletionSection } from '../components/DeletionSection';
@@ -19,7 +20,7 @@ import { useCloudRequest } from '../hooks/useCloudRequest';
 /** Turning sync on from these uploads the habits to an account that does not hold them. */
 const CONSENT_REASONS: SyncOffReason[] = ['accountChanged', 'cloudDataDeleted', 'sessionEnded'];
 
-export function SyncScreen(): ReactElement {
+export function SyncScreen({ navigation }: ScreenProps<'Sync'>): ReactElement {
   const { t } = useLocalization();
   const { sync, platform } = useServices();
   const account = useAccountName();
@@ -36,12 +37,12 @@ export function SyncScreen(): ReactElement {
   const needsConsent = offReason !== null && CONSENT_REASONS.includes(offReason);
   const activation = useCloudRequest(needsConsent || isSwitchOn ? sync.linkAccount : sync.enable);
 
-  function turnOn() {
+  function turnOnSync() {
     if (needsConsent) setIsAskingConsent(true);
     else activation.start();
   }
 
-  function turnOff() {
+  function turnOffSync() {
     activation.clearFailure();
     void reportSaveFailure(sync.disable());
   }
@@ -52,11 +53,19 @@ export function SyncScreen(): ReactElement {
         {activation.failureMessage !== null && (
           <Notice kind="error" title={t('sync.enableFailed')} message={activation.failureMessage} />
         )}
-        {status.kind === 'error' && (
+        {isPermanentError(status) && (
+          <Button
+            label={t('sync.export')}
+            icon="tray-arrow-up"
+            variant="secondary"
+            onPress={() => navigation.navigate('Export')}
+          />
+        )}
+        {status.kind === 'error' && !isPermanentError(status) && (
           <Button label={t('common.retry')} icon="refresh" onPress={sync.synchronize} />
         )}
         {isAvailable && !isSwitchOn && (
-          <Button label={t('sync.turnOn')} isBusy={activation.isPending} onPress={turnOn} />
+          <Button label={t('sync.turnOn')} isBusy={activation.isPending} onPress={turnOnSync} />
         )}
       </StatusCard>
       {isAvailable && (
@@ -68,7 +77,7 @@ export function SyncScreen(): ReactElement {
             subtitle={t('sync.switchSubtitle', { account })}
             isOn={isSwitchOn}
             isDisabled={activation.isPending}
-            onChange={(isOn) => (isOn ? turnOn() : turnOff())}
+            onChange={(isOn) => (isOn ? turnOnSync() : turnOffSync())}
           />
           {platform === 'android' && isSwitchOn && (
             <ListRow
