@@ -30,7 +30,7 @@ export const legal = {
       },
       limits: {
         title: 'What Yeartile is not',
-        body: "Yeartile is a personal record, not medical advice or treatment. Your phone can delay reminders and sync can be interrupted, so don't rely on it for medication, and keep an exported copy of history that matters to you. Nothing here limits your rights as a consumer.",
+        body: "Yeartile is a personal record, not medical advice or treatment. Your device can delay reminders and sync can be interrupted, so don't rely on it for medication, and keep an exported copy of history that matters to you. Nothing here limits your rights as a consumer.",
       },
       contact: {
         title: 'Contact',
@@ -44,8 +44,8 @@ export const legal = {
       'No ads, no analytics, no tracking. Your data is used only to run the app, and is never sold.',
     sections: {
       device: {
-        title: 'On your phone',
-        body: 'Your habits, check-ins, notes, reminders and settings are stored on your phone, and can be part of its system backup. Reminders and widgets are made on the phone. If you use the app lock, your phone checks your face, fingerprint or passcode, and Yeartile never sees them.',
+        title: 'On your device',
+        body: 'Your habits, check-ins, notes, reminders and settings are stored on your device, and can be part of its system backup. Reminders and widgets are made on the device. If you use the app lock, your device checks your face, fingerprint or passcode, and Yeartile never sees them.',
       },
       sync: {
         title: 'Sync',
@@ -53,7 +53,7 @@ export const legal = {
       },
       identity: {
         title: 'How your devices find each other',
-        body: 'There is no account to create. Your phone signs in to Firebase anonymously and sends a token for your {{account}}. Our server checks it and keeps only a one-way identifier, not your name or email address. Like any server, Firebase receives your IP address when your phone connects.',
+        body: 'There is no account to create. Your device signs in to Firebase anonymously and sends a token for your {{account}}. Our server checks it and keeps only a one-way identifier, not your name or email address. Like any server, Firebase receives your IP address when your device connects.',
       },
       purchases: {
         title: 'Purchases',
@@ -61,11 +61,11 @@ export const legal = {
       },
       files: {
         title: 'Exports and backups',
-        body: 'An exported file holds your full history, notes included, and is not encrypted. It goes only where you send it. Safety backups are copies that Yeartile makes by itself and keeps on your phone.',
+        body: 'An exported file holds your full history, notes included, and is not encrypted. It goes only where you send it. Safety backups are copies that Yeartile makes by itself and keeps on your device.',
       },
       deletion: {
         title: 'Deleting your data',
-        body: 'A deleted habit can be restored for 30 days. After that its contents are erased from your phone and the cloud, leaving only a marker that tells your other devices to remove it. A safety backup on your phone can still hold it until a newer one takes its place.\n\n“Delete cloud data”, below and under Sync in Settings, erases the whole synced copy and your identifier, with or without a plan. Until you do that, the copy is kept. Removing the app erases what is on your phone. Neither cancels a subscription.',
+        body: 'A deleted habit can be restored for 30 days. After that its contents are erased from your device and the cloud, leaving only a marker that tells your other devices to remove it. A safety backup on your device can still hold it until a newer one takes its place.\n\n“Delete cloud data”, below and under Sync in Settings, erases the whole synced copy and your identifier, with or without a plan. Until you do that, the copy is kept. Removing the app erases what is on your device. Neither cancels a subscription.',
       },
       contact: {
         title: 'Contact',

@@ -33,7 +33,7 @@ export const legal: Translated<typeof english> = {
       },
       limits: {
         title: 'Lo que Yeartile no es',
-        body: 'Yeartile es un registro personal, no un consejo ni un tratamiento médico. El teléfono puede retrasar los recordatorios y la sincronización puede interrumpirse, así que no dependas de la app para tu medicación y guarda una copia exportada del historial que te importe. Nada de esto limita tus derechos como consumidor.',
+        body: 'Yeartile es un registro personal, no un consejo ni un tratamiento médico. El dispositivo puede retrasar los recordatorios y la sincronización puede interrumpirse, así que no dependas de la app para tu medicación y guarda una copia exportada del historial que te importe. Nada de esto limita tus derechos como consumidor.',
       },
       contact: {
         title: 'Contacto',
@@ -47,8 +47,8 @@ export const legal: Translated<typeof english> = {
       'Sin anuncios, sin analíticas y sin rastreo. Tus datos solo se usan para que la app funcione y nunca se venden.',
     sections: {
       device: {
-        title: 'En tu teléfono',
-        body: 'Tus hábitos, registros, notas, recordatorios y ajustes se guardan en tu teléfono y pueden formar parte de su copia de seguridad. Los recordatorios y los widgets se generan en el teléfono. Si usas el bloqueo de la app, es el teléfono quien comprueba tu cara, huella o código; Yeartile nunca los ve.',
+        title: 'En tu dispositivo',
+        body: 'Tus hábitos, registros, notas, recordatorios y ajustes se guardan en tu dispositivo y pueden formar parte de su copia de seguridad. Los recordatorios y los widgets se generan en el dispositivo. Si usas el bloqueo de la app, es el dispositivo quien comprueba tu cara, huella o código; Yeartile nunca los ve.',
       },
       sync: {
         title: 'Sincronización',
@@ -56,7 +56,7 @@ export const legal: Translated<typeof english> = {
       },
       identity: {
         title: 'Cómo se encuentran tus dispositivos',
-        body: 'No hay que crear ninguna cuenta. Tu teléfono inicia sesión en Firebase de forma anónima y envía un token de tu {{account}}. Nuestro servidor lo comprueba y guarda solo un identificador irreversible, no tu nombre ni tu correo. Como cualquier servidor, Firebase recibe tu dirección IP cuando el teléfono se conecta.',
+        body: 'No hay que crear ninguna cuenta. Tu dispositivo inicia sesión en Firebase de forma anónima y envía un token de tu {{account}}. Nuestro servidor lo comprueba y guarda solo un identificador irreversible, no tu nombre ni tu correo. Como cualquier servidor, Firebase recibe tu dirección IP cuando el dispositivo se conecta.',
       },
       purchases: {
         title: 'Compras',
@@ -64,11 +64,11 @@ export const legal: Translated<typeof english> = {
       },
       files: {
         title: 'Exportaciones y copias',
-        body: 'Un archivo exportado contiene todo tu historial, notas incluidas, y no está cifrado. Solo va adonde tú lo envíes. Las copias automáticas las hace Yeartile por sí solo y se quedan en tu teléfono.',
+        body: 'Un archivo exportado contiene todo tu historial, notas incluidas, y no está cifrado. Solo va adonde tú lo envíes. Las copias automáticas las hace Yeartile por sí solo y se quedan en tu dispositivo.',
       },
       deletion: {
         title: 'Eliminar tus datos',
-        body: 'Un hábito eliminado se puede recuperar durante 30 días. Después, su contenido se borra del teléfono y de la nube, y solo queda una marca que indica a tus otros dispositivos que lo quiten. Una copia automática del teléfono puede conservarlo hasta que otra más reciente la sustituya.\n\n«Eliminar datos de la nube», aquí abajo y en Ajustes > Sincronización, borra toda la copia sincronizada y tu identificador, tengas plan o no. Hasta que lo hagas, la copia se conserva. Al desinstalar la app se borra lo que hay en el teléfono. Ninguna de las dos cosas cancela la suscripción.',
+        body: 'Un hábito eliminado se puede recuperar durante 30 días. Después, su contenido se borra del dispositivo y de la nube, y solo queda una marca que indica a tus otros dispositivos que lo quiten. Una copia automática del dispositivo puede conservarlo hasta que otra más reciente la sustituya.\n\n«Eliminar datos de la nube», aquí abajo y en Ajustes > Sincronización, borra toda la copia sincronizada y tu identificador, tengas plan o no. Hasta que lo hagas, la copia se conserva. Al desinstalar la app se borra lo que hay en el dispositivo. Ninguna de las dos cosas cancela la suscripción.',
       },
       contact: {
         title: 'Contacto',

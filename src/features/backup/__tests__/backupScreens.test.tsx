@@ -20,6 +20,13 @@ async function openFile(content, options = {}) {
   return app;
 }
 
+async function openReplaceDialog() {
+  const app = await openFile(TABLE, { habits: [buildHabit()] });
+  await app.user.press(await screen.findByRole('radio', { name: /^Replace/ }));
+  await pressButton(app, 'Replace my habits');
+  return app;
+}
+
 function listHabitNames({ store }) {
   return store.getState().summaries.map(({ habit }) => habit.name);
 }
@@ -68,11 +75,13 @@ describe('Import', () => {
     expect(listHabitNames(app)).toEqual(['Meditate', 'Run']);
   });
 
-  test('Replace says what it removes, and does nothing when cancelled', async () => {
-    const app = await openFile(TABLE, { habits: [buildHabit()] });
-    await app.user.press(await screen.findByRole('radio', { name: /^Replace/ }));
-    await pressButton(app, 'Replace my habits');
-    expect(screen.getByText('1 habit moves to Recently deleted.')).toBeOnTheScreen();
+  test('Replace says what it will remove', async () => {
+    await openReplaceDialog();
+    expect(screen.getByText('1 habit will move to Recently deleted.')).toBeOnTheScreen();
+  });
+
+  test('Replace changes nothing when cancelled', async () => {
+    const app = await openReplaceDialog();
     await pressButton(app, 'Cancel');
     expect(listHabitNames(app)).toEqual(['Meditate']);
   });

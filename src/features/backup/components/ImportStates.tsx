@@ -87,7 +87,7 @@ export function ProgressState({ progress }: { progress: ImportProgress }): React
     <EmptyState
       picture={<StatusTile icon={isSaving ? 'tray-arrow-down' : 'history'} kind="success" />}
       title={t(`backup.import.${progress.stage}`)}
-      message={t('backup.import.keepOpen')}
+      message={t('backup.import.interruptionHint')}
     >
       <View style={styles.track}>
         <ProgressBar

@@ -28,7 +28,6 @@ export function ExportScreen(): ReactElement {
     mutationFn: (format: Format) =>
       format === 'backup' ? backup.exportBackup() : backup.exportSpreadsheet(),
     onError: (error) => reportError(error),
-    networkMode: 'always',
   });
 
   return (

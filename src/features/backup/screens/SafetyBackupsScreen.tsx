@@ -102,7 +102,11 @@ export function SafetyBackupsScreen({ navigation }: ScreenProps<'SafetyBackups'>
         </EmptyState>
       );
     }
-    if (backups === undefined) return <ActivityIndicator aria-label={t('common.loading')} />;
+    if (backups === undefined) {
+      return (
+        <EmptyState picture={<ActivityIndicator size="large" />} title={t('common.loading')} />
+      );
+    }
     if (backups.length === 0) {
       return (
         <EmptyState
