@@ -7,6 +7,7 @@ import { toDayIndex, toLocalDate } from '../../../src/domain/calendar';
 import type { ImportProgress } from '../../../src/services/backup/backupService';
 import { navigateTo } from '../../browser/appDriver';
 import type { Scene } from '../scene';
+import { pressButton } from '../sceneSteps';
 
 const LAST_DAY = toDayIndex('2027-01-13');
 
@@ -33,10 +34,6 @@ const LOOP_ZIP = zipSync({
   '003 Coffee/Checkmarks.csv': buildCheckmarks((daysAgo) => (daysAgo % 17 === 9 ? 4000 : 1000)),
 });
 
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
-
 async function chooseFile(page: Page, t: TFunction, content: string | Uint8Array = LOOP_ZIP) {
   await navigateTo(page, 'Import');
   const [chooser] = await Promise.all([
@@ -62,7 +59,7 @@ async function completeImport(page: Page, t: TFunction) {
 }
 
 /** Makes a method of the backup service reject, or never settle. */
-function breakService(page: Page, method: string, outcome: 'rejected' | 'pending') {
+function stubService(page: Page, method: string, outcome: 'rejected' | 'pending') {
   const promise =
     outcome === 'rejected' ? "Promise.reject(new Error('disk full'))" : 'new Promise(() => {})';
   return page.evaluate(`void (yeartileDev.services.backup.${method} = () => ${promise})`);
@@ -89,16 +86,16 @@ async function openSafetyBackups(page: Page, t: TFunction) {
   await navigateTo(page, 'SafetyBackups');
 }
 
-const OPENERS: Record<string, Scene['open']> = {
+const STEPS_BY_NAME: Record<string, Scene['open']> = {
   export: (page) => navigateTo(page, 'Export'),
   async 'export-failed'(page, t) {
-    await breakService(page, 'exportBackup', 'rejected');
+    await stubService(page, 'exportBackup', 'rejected');
     await navigateTo(page, 'Export');
     await pressButton(page, t('backup.export.backupAction'));
   },
   'import-chooser': (page) => navigateTo(page, 'Import'),
   async 'import-reading'(page, t) {
-    await breakService(page, 'previewImport', 'pending');
+    await stubService(page, 'previewImport', 'pending');
     await chooseFile(page, t);
   },
   'import-preview': (page, t) => chooseFile(page, t),
@@ -122,7 +119,7 @@ const OPENERS: Record<string, Scene['open']> = {
     await page.getByText(t('backup.import.nothingNew')).waitFor();
   },
   async 'import-failed'(page, t) {
-    await breakService(page, 'applyImport', 'rejected');
+    await stubService(page, 'applyImport', 'rejected');
     await mergeLoopZip(page, t);
   },
   'import-unreadable': (page, t) => chooseFile(page, t, 'date,habit\n2027-02-30,Run'),
@@ -134,13 +131,13 @@ const OPENERS: Record<string, Scene['open']> = {
     await pressButton(page, '2027');
   },
   async 'safety-failed'(page) {
-    await breakService(page, 'listSafetyBackups', 'rejected');
+    await stubService(page, 'listSafetyBackups', 'rejected');
     await navigateTo(page, 'SafetyBackups');
   },
 };
 
 export const scenes: Scene[] = [
-  ...Object.entries(OPENERS).map(([name, open]): Scene => ({
+  ...Object.entries(STEPS_BY_NAME).map(([name, open]): Scene => ({
     name: `backup-${name}`,
     seed: 'realisticYear',
     open,

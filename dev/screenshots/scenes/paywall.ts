@@ -5,6 +5,7 @@ import { MILLISECONDS_PER_DAY } from '../../../src/domain/calendar';
 import type { StoreBehaviour } from '../../billing/fakeBilling';
 import { navigateTo } from '../../browser/appDriver';
 import type { Scene } from '../scene';
+import { pressButton } from '../sceneSteps';
 
 function setBehaviour(page: Page, behaviour: StoreBehaviour) {
   return page.evaluate((value) => yeartileDev.standIns.billing.setBehaviour(value), behaviour);
@@ -40,11 +41,29 @@ function createPurchaseScene(name: string, behaviour: StoreBehaviour): Scene {
   };
 }
 
+async function holdLaunchCheck(page: Page): Promise<void> {
+  // A paused clock keeps the check from timing out; the short run draws the spinner.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.evaluate(() => yeartileDev.store.setState({ hasRefreshedEntitlement: false }));
+  await page.clock.runFor(800);
+}
+
 const openPlan = (page: Page): Promise<void> => navigateTo(page, 'Plan');
 
 async function buyLifetime(page: Page, t: TFunction): Promise<void> {
   await openPlan(page);
   await page.getByText(t('paywall.plans.lifetime.buy', { price: '$49.99' })).click();
+}
+
+async function cancelPlan(page: Page, t: TFunction): Promise<void> {
+  await openPlan(page);
+  await pressButton(page, t('paywall.plan.manage'));
+}
+
+async function openPlanDuringOutage(page: Page): Promise<void> {
+  await setBehaviour(page, 'fail');
+  await openPlan(page);
 }
 
 async function simulateOutage(page: Page): Promise<void> {
@@ -56,6 +75,7 @@ async function simulateOutage(page: Page): Promise<void> {
 }
 
 export const scenes: Scene[] = [
+  { name: 'paywall-launch-check', ownership: 'none', open: holdLaunchCheck },
   { name: 'paywall-plans', ownership: 'none' },
   createLoadingScene('paywall-connecting', 'stall'),
   createLoadingScene('paywall-unavailable', 'fail'),
@@ -74,6 +94,8 @@ export const scenes: Scene[] = [
   { name: 'paywall-outage', open: simulateOutage },
   { name: 'plan-yearly', open: openPlan },
   { name: 'plan-trial', ownership: 'trial', open: openPlan },
+  { name: 'plan-cancelled', open: cancelPlan },
+  { name: 'plan-store-unavailable', open: openPlanDuringOutage },
   { name: 'plan-lifetime-with-subscription', open: buyLifetime },
   { name: 'plan-grandfathered', ownership: 'grandfathered', open: openPlan },
   { name: 'legal-terms', open: (page) => navigateTo(page, 'Terms') },
