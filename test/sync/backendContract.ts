@@ -22,11 +22,11 @@ function listFields(documents: CloudDocument[]) {
 
 /** What every `CloudBackend` does. Each call of `createBackend` is a new device on one server. */
 export function describeBackendContract(createBackend: () => CloudBackend) {
-  const link = (accountName: string = randomUUID()) =>
+  const linkDevice = (accountName: string = randomUUID()) =>
     createBackend().linkAccount(createTestIdentityToken(accountName));
 
   async function linkWithEntitlement(accountName?: string) {
-    const session = await link(accountName);
+    const session = await linkDevice(accountName);
     await session.verifyPurchase(buildProof());
     return session;
   }
@@ -53,7 +53,7 @@ export function describeBackendContract(createBackend: () => CloudBackend) {
     });
 
     it('holds an entitlement only after a purchase is verified', async () => {
-      const session = await link();
+      const session = await linkDevice();
       expect(await session.getEntitlement()).toBeNull();
       const yearly = {
         status: 'pro',
@@ -78,7 +78,7 @@ export function describeBackendContract(createBackend: () => CloudBackend) {
       const accountName = randomUUID();
       const otherSession = await linkWithEntitlement(accountName);
       await otherSession.write('habits', [buildHabit()]);
-      await (await link(accountName)).deleteAccount();
+      await (await linkDevice(accountName)).deleteAccount();
 
       const newSession = await linkWithEntitlement(accountName);
       expect(newSession.accountKey).not.toBe(otherSession.accountKey);
@@ -93,7 +93,9 @@ export function describeBackendContract(createBackend: () => CloudBackend) {
 
   describe('write', () => {
     it('is refused without an entitlement', async () => {
-      await expect((await link()).write('habits', [buildHabit()])).rejects.toMatchObject(REFUSED);
+      await expect((await linkDevice()).write('habits', [buildHabit()])).rejects.toMatchObject(
+        REFUSED,
+      );
     });
 
     it('is refused for an invalid record', async () => {
@@ -157,13 +159,15 @@ export function describeBackendContract(createBackend: () => CloudBackend) {
 
     it("shows nothing of another account's records", async () => {
       await (await linkWithEntitlement()).write('habits', [buildHabit()]);
-      expect(await (await link()).getPage({ collection: 'habits', ...FIRST_PAGE })).toEqual([]);
+      expect(await (await linkDevice()).getPage({ collection: 'habits', ...FIRST_PAGE })).toEqual(
+        [],
+      );
     });
 
     it("delivers a listener's whole page after another device's write", async () => {
       const accountName = randomUUID();
       const writer = await linkWithEntitlement(accountName);
-      const reader = await link(accountName);
+      const reader = await linkDevice(accountName);
       const habits = [buildHabit(), buildHabit()];
       await writer.write('habits', habits.slice(0, 1));
 

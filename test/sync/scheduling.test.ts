@@ -23,7 +23,7 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-async function launch(...devices: MemoryDevice[]) {
+async function launchDevices(...devices: MemoryDevice[]) {
   jest.useFakeTimers();
   devices.forEach((device) => device.sync.watch?.());
   await jest.advanceTimersByTimeAsync(LAUNCH_DELAY_MILLISECONDS);
@@ -31,20 +31,20 @@ async function launch(...devices: MemoryDevice[]) {
 
 async function launchSyncedPair() {
   const pair = await createSyncedPair();
-  await launch(pair.phone, pair.tablet);
+  await launchDevices(pair.phone, pair.tablet);
   return pair;
 }
 
 describe('while the app is open', () => {
   it('syncs at launch', async () => {
     const device = await (await createSyncedPair()).addDevice();
-    await launch(device);
+    await launchDevices(device);
     expect(device.listHabitNames()).toEqual(['Water']);
   });
 
   it('syncs when the user buys Pro', async () => {
     const device = await createMemoryEnvironment().addDevice({ ownership: 'none' });
-    await launch(device);
+    await launchDevices(device);
     device.billing.setOwnership('yearly');
 
     await device.entitlement.refresh();
@@ -96,7 +96,7 @@ describe('while the app is open', () => {
     await phone.records.execute(deleteHabit(habitId));
     await synchronizeInOrder(phone, tablet);
     advanceTime(30 * MILLISECONDS_PER_DAY);
-    await launch(phone, tablet);
+    await launchDevices(phone, tablet);
     await phone.records.execute(purgeExpiredHabits);
 
     await tablet.records.execute(restoreHabit(habitId));
@@ -174,7 +174,7 @@ describe('in the background', () => {
 });
 
 describe('after a failure', () => {
-  it('ends a request that never answers as a timeout', async () => {
+  it('ends a request that gets no response as a timeout', async () => {
     const { phone } = await createSyncedPair();
     jest.useFakeTimers();
     phone.backend.setTransport(neverRespond);
@@ -193,7 +193,7 @@ describe('after a failure', () => {
       throw new SyncError('unavailable', 'injected');
     });
 
-    await launch(phone);
+    await launchDevices(phone);
     await jest.advanceTimersByTimeAsync(60 * MILLISECONDS_PER_MINUTE);
 
     const delays = attemptTimes.slice(1).map((time, index) => time - attemptTimes[index]);
@@ -208,7 +208,7 @@ describe('after a failure', () => {
     const getPurchaseProof = jest.spyOn(phone.billing, 'getPurchaseProof');
     getPurchaseProof.mockResolvedValue({ kind: 'playInstall' });
     await phone.setValue(habitId, 2);
-    await launch(phone);
+    await launchDevices(phone);
     getPurchaseProof.mockClear();
 
     await jest.advanceTimersByTimeAsync(60 * MILLISECONDS_PER_MINUTE);
@@ -241,7 +241,7 @@ describe('pullLatest', () => {
     expect(await phone.getValue(habitId)).toBe(5);
   });
 
-  it('resolves at its timeout when the server does not answer', async () => {
+  it('resolves at its timeout when the server does not respond', async () => {
     const { phone } = await createSyncedPair();
     jest.useFakeTimers();
     phone.backend.setTransport(neverRespond);

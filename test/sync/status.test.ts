@@ -69,7 +69,7 @@ describe('status', () => {
     },
   );
 
-  it('blames the platform account when that cannot be read', async () => {
+  it('names the identity as the cause when the platform account cannot be read', async () => {
     const { phone } = await createSyncedPair();
     jest.spyOn(phone.cloudIdentity, 'getAccount').mockRejectedValue(new Error('Unavailable'));
     await phone.sync.synchronize();

@@ -106,7 +106,7 @@ it('refuses verifyPurchase for an anonymous session', async () => {
   });
 });
 
-it('shuts out the session of a deleted account, also after its uid is linked again', async () => {
+it('refuses the session of a deleted account, also after its uid is linked again', async () => {
   const accountName = randomUUID();
   const staleDevice = await createLinkedDevice(accountName);
   await (await createLinkedDevice(accountName)).callFunction('deleteAccount');

@@ -16,6 +16,7 @@ import {
 
 /** The function's timeout. A deletion that started longer ago is no longer running. */
 export const DELETION_TIMEOUT_SECONDS = 300;
+const DELETION_TIMEOUT_MILLISECONDS = DELETION_TIMEOUT_SECONDS * 1000;
 
 /** Removes every document of the caller and the auth user. Safe to call again after any failure. */
 export async function deleteAccount(
@@ -28,14 +29,14 @@ export async function deleteAccount(
 export function isDeletionInterrupted(account: AccountDocument, now: number): boolean {
   return (
     account.deletionStartedAt !== null &&
-    now - account.deletionStartedAt > DELETION_TIMEOUT_SECONDS * 1000
+    now - account.deletionStartedAt > DELETION_TIMEOUT_MILLISECONDS
   );
 }
 
 /** Completes the deletions that failed and that no device has retried. */
 export async function finishInterruptedDeletions(dependencies: ServerDependencies): Promise<void> {
   const accounts = await getAccounts(dependencies.firestore)
-    .where('deletionStartedAt', '<', dependencies.getNow() - DELETION_TIMEOUT_SECONDS * 1000)
+    .where('deletionStartedAt', '<', dependencies.getNow() - DELETION_TIMEOUT_MILLISECONDS)
     .get();
   for (const account of accounts.docs) {
     const accountGeneration = account.data().generation;

@@ -39,11 +39,10 @@ export async function purgeDeletedRecords(
   for await (const habits of readPages(expiredHabits, pageSize)) {
     await Promise.all(habits.map((habit) => replaceWithTombstone(firestore, habit)));
   }
-  for await (const pendingPurges of readPages(
-    firestore.collectionGroup(PENDING_PURGES),
-    pageSize,
-  )) {
-    for (const pendingPurge of pendingPurges) {
+
+  const pendingPurges = firestore.collectionGroup(PENDING_PURGES);
+  for await (const page of readPages(pendingPurges, pageSize)) {
+    for (const pendingPurge of page) {
       await deleteHabitRecords(firestore, pendingPurge.ref, pageSize);
     }
   }

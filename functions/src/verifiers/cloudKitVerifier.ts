@@ -43,7 +43,7 @@ export function createCloudKitVerifier(
     if (!response.ok || caller === undefined) {
       throw new CallableError(
         'providerUnavailable',
-        `CloudKit answered HTTP ${response.status} without an identity.`,
+        `CloudKit returned HTTP ${response.status} without an identity.`,
       );
     }
     return ('users' in caller ? caller.users[0] : caller).userRecordName;

@@ -14,7 +14,7 @@ export interface Offering {
   price: number;
 }
 
-/** A definite answer from the store. */
+/** An authoritative response from the store. */
 export interface StoreEntitlement extends Omit<Entitlement, 'checkedAt'> {
   /** Also true beside a lifetime purchase, which does not cancel a subscription. */
   hasRenewingSubscription: boolean;

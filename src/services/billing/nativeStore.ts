@@ -1,4 +1,4 @@
-// The interface of modules/store-billing: facts as StoreKit 2 and Play Billing report them.
+// The interface of modules/store-billing: data as StoreKit 2 and Play Billing report them.
 // Times are epoch milliseconds.
 
 interface StoreProduct {

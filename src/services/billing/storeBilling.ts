@@ -12,10 +12,10 @@ import type { NativeStore } from './nativeStore';
 import {
   listActiveSubscriptions,
   selectGrant,
-  type StoreFacts,
+  type StoreSnapshot,
   toPurchaseProof,
   toStoreEntitlement,
-} from './storeFacts';
+} from './storeSnapshot';
 
 const ALL_PRODUCT_IDS = Object.values(PRODUCT_IDS);
 
@@ -34,17 +34,21 @@ export function createStoreBilling(dependencies: StoreBillingDependencies): Bill
   const { nativeStore, platform, clock, network } = dependencies;
   const { firstProBuildNumber = FIRST_PRO_BUILD_NUMBER } = dependencies;
 
-  const getGrant = (facts: StoreFacts) => selectGrant(facts, firstProBuildNumber, clock.getNow());
+  const getGrant = (snapshot: StoreSnapshot) =>
+    selectGrant(snapshot, firstProBuildNumber, clock.getNow());
 
-  /** `failure` is set when one of the two queries rejected, and `facts` is then incomplete. */
-  async function readFacts(): Promise<{ facts: StoreFacts; failure?: PromiseRejectedResult }> {
+  /** `failure` is set when one of the two queries rejected, and `snapshot` is then incomplete. */
+  async function readSnapshot(): Promise<{
+    snapshot: StoreSnapshot;
+    failure?: PromiseRejectedResult;
+  }> {
     const results = await Promise.allSettled([
       nativeStore.getPurchases(ALL_PRODUCT_IDS),
       nativeStore.getInstall(),
     ]);
     const [purchases, install] = results;
     return {
-      facts: {
+      snapshot: {
         purchases: purchases.status === 'fulfilled' ? purchases.value : [],
         install: install.status === 'fulfilled' ? install.value : null,
       },
@@ -52,12 +56,12 @@ export function createStoreBilling(dependencies: StoreBillingDependencies): Bill
     };
   }
 
-  /** Incomplete facts can prove access, but never its absence. */
+  /** An incomplete snapshot can prove access, but never its absence. */
   async function readGrant() {
-    const { facts, failure } = await readFacts();
-    const grant = getGrant(facts);
+    const { snapshot, failure } = await readSnapshot();
+    const grant = getGrant(snapshot);
     if (failure && grant.status === 'none') throw failure.reason;
-    return { facts, grant };
+    return { snapshot, grant };
   }
 
   async function getOfferings(): Promise<Offering[]> {
@@ -77,7 +81,7 @@ export function createStoreBilling(dependencies: StoreBillingDependencies): Bill
    * Both stores answer from an on-device cache. Without a connection, that cache misses a renewal
    * (App Store) or an expiry (Play), so such an answer is rejected as an outage.
    */
-  async function assertDefinite({ status, expiresAt }: StoreEntitlement) {
+  async function assertAuthoritative({ status, expiresAt }: StoreEntitlement) {
     const hasUnknownExpiry = isSubscriptionStatus(status) && expiresAt === null;
     if (status !== 'none' && !hasUnknownExpiry) return;
     if (!(await network.isOnline())) throw new Error(`Cannot confirm status "${status}" offline`);
@@ -85,9 +89,9 @@ export function createStoreBilling(dependencies: StoreBillingDependencies): Bill
   }
 
   async function getEntitlement() {
-    const { facts, grant } = await readGrant();
-    const entitlement = toStoreEntitlement(grant, facts);
-    await assertDefinite(entitlement);
+    const { snapshot, grant } = await readGrant();
+    const entitlement = toStoreEntitlement(grant, snapshot);
+    await assertAuthoritative(entitlement);
     return entitlement;
   }
 
@@ -103,24 +107,24 @@ export function createStoreBilling(dependencies: StoreBillingDependencies): Bill
       if (outcome !== 'purchased') return { outcome };
 
       // The store's list can lag behind the purchase, or fail.
-      const { install, purchases } = (await readFacts()).facts;
-      const facts = { install, purchases: compact([purchase, ...purchases]) };
-      const grant = getGrant(facts);
+      const { install, purchases } = (await readSnapshot()).snapshot;
+      const snapshot = { install, purchases: compact([purchase, ...purchases]) };
+      const grant = getGrant(snapshot);
       if (grant.status === 'none') {
         throw new Error(`The store reported productId "${productId}" as owned but not as active`);
       }
-      return { outcome, entitlement: toStoreEntitlement(grant, facts) };
+      return { outcome, entitlement: toStoreEntitlement(grant, snapshot) };
     },
     async restore() {
       if (!(await nativeStore.syncPurchases())) return { outcome: 'cancelled' };
       return { outcome: 'completed', entitlement: await getEntitlement() };
     },
     async getPurchaseProof() {
-      const { facts, grant } = await readGrant();
-      return toPurchaseProof(grant, facts, platform);
+      const { snapshot, grant } = await readGrant();
+      return toPurchaseProof(grant, snapshot, platform);
     },
     async manageSubscription() {
-      const [subscription] = listActiveSubscriptions((await readFacts()).facts.purchases);
+      const [subscription] = listActiveSubscriptions((await readSnapshot()).snapshot.purchases);
       await nativeStore.manageSubscription(subscription?.productId ?? null);
     },
     subscribeToTransactions(listener) {

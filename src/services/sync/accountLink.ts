@@ -39,7 +39,7 @@ interface AccountLinkDependencies {
   syncSettings: StoredValue<SyncSettings>;
 }
 
-/** Forgets what is known of the cloud's contents, so that everything is compared again. */
+/** Resets the cursors and marks every record pending, so that everything is compared again. */
 const resetSyncProgress: Command = async ({ repositories }) => {
   for (const collection of COLLECTION_NAMES) {
     await saveCursor(repositories, collection, null);
@@ -52,16 +52,19 @@ export function createAccountLink(dependencies: AccountLinkDependencies): Accoun
   const { cloudIdentity, loadBackend, lifecycle, records, syncSettings } = dependencies;
   const getLink = () => syncSettings.state.getState().link;
 
-  async function askPlatform<Result>(request: () => Promise<Result>, timeout?: number) {
+  async function callPlatform<Result>(
+    request: () => Promise<Result>,
+    timeoutMilliseconds?: number,
+  ) {
     try {
-      return await runWithTimeout(request, timeout);
+      return await runWithTimeout(request, timeoutMilliseconds);
     } catch (error) {
       throw new SyncError('identity', 'the platform account is unavailable', { cause: error });
     }
   }
 
   async function checkPlatformAccount() {
-    const account = await askPlatform(() => cloudIdentity.getAccount());
+    const account = await callPlatform(() => cloudIdentity.getAccount());
     if (account.status === 'signedOut') return 'signedOut';
     const link = getLink();
     return link.status === 'linked' && link.platformAccountId !== account.accountId
@@ -70,12 +73,12 @@ export function createAccountLink(dependencies: AccountLinkDependencies): Accoun
   }
 
   async function signIn(mode: TokenRequestMode) {
-    const account = await askPlatform(() => cloudIdentity.getAccount());
+    const account = await callPlatform(() => cloudIdentity.getAccount());
     if (account.status === 'signedOut') {
       throw new SyncError('identity', 'the platform account is signed out');
     }
     const requestToken = () => cloudIdentity.requestToken(mode);
-    const token = await askPlatform(requestToken, TOKEN_TIMEOUT_MILLISECONDS);
+    const token = await callPlatform(requestToken, TOKEN_TIMEOUT_MILLISECONDS);
     if (token === null) return null;
     const session = await runWithTimeout(async () => (await loadBackend()).linkAccount(token));
     return { session, platformAccountId: account.accountId };

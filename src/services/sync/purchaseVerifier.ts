@@ -12,8 +12,8 @@ function isActive(entitlement: ServerEntitlement | null, serverTime: number): bo
   return entitlement.expiresAt === null || Date.parse(entitlement.expiresAt) > serverTime;
 }
 
-function isBehindStore(server: ServerEntitlement, store: Entitlement): boolean {
-  // Neither a lifetime purchase nor grandfathering can be improved on.
+function isOlderThanStore(server: ServerEntitlement, store: Entitlement): boolean {
+  // Neither a lifetime purchase nor grandfathering can be extended.
   if (server.expiresAt === null) return false;
   return server.productId !== store.productId || (store.expiresAt ?? '') > server.expiresAt;
 }
@@ -21,7 +21,7 @@ function isBehindStore(server: ServerEntitlement, store: Entitlement): boolean {
 export function createPurchaseVerifier(
   entitlement: Pick<EntitlementService, 'state' | 'getPurchaseProof'>,
 ): EnsureServerEntitlement {
-  // The server may keep its own answer, such as another device's plan. Asking again changes nothing.
+  // The server may keep another grant, such as another device's plan, so verify each key once.
   let lastVerifiedKey: string | undefined;
 
   return async (session, serverTime) => {
@@ -29,12 +29,12 @@ export function createPurchaseVerifier(
     const key = [session.accountKey, storeEntitlement.productId, storeEntitlement.expiresAt].join();
     let serverEntitlement = await session.getEntitlement();
     if (serverEntitlement !== null && isActive(serverEntitlement, serverTime)) {
-      if (key === lastVerifiedKey || !isBehindStore(serverEntitlement, storeEntitlement)) return;
+      if (key === lastVerifiedKey || !isOlderThanStore(serverEntitlement, storeEntitlement)) return;
     }
 
     const proof = await runWithTimeout(() => entitlement.getPurchaseProof()).catch(
       (error: unknown) => {
-        throw new SyncError('purchase', 'the store gave no proof', { cause: error });
+        throw new SyncError('purchase', 'getPurchaseProof failed', { cause: error });
       },
     );
     if (proof !== null) {

@@ -94,6 +94,9 @@ export async function pushChanges(options: PushOptions): Promise<void> {
 
   for (const collection of COLLECTION_NAMES) await pushCollection(collection);
   if (refusedPaths.length > 0) {
-    throw new SyncError('refused', `${refusedPaths.length} writes, first ${refusedPaths[0]}`);
+    throw new SyncError(
+      'refused',
+      `the server refused ${refusedPaths.length} records; the first is ${refusedPaths[0]}`,
+    );
   }
 }

@@ -8,7 +8,7 @@ import type { SyncSettings } from './syncStorage';
 
 export type RunOutcome = Exclude<SyncStatus, { kind: 'syncing' }>;
 
-interface RunFacts {
+interface RunState {
   /** Null until a run has ended since launch, or since sync was last off. */
   outcome: RunOutcome | null;
   isRunning: boolean;
@@ -21,7 +21,7 @@ export interface StatusTracker {
   state: Observable<SyncState>;
   /** Returns why sync is off without asking the platform or the server, or null. */
   getLocalOffReason(): SyncOffReason | null;
-  update(facts: Partial<RunFacts>): void;
+  update(changes: Partial<RunState>): void;
 }
 
 interface StatusSources {
@@ -32,7 +32,7 @@ interface StatusSources {
 
 export function createStatusTracker(sources: StatusSources): StatusTracker {
   const { isConfigured, entitlementState, settingsState } = sources;
-  const facts: RunFacts = { outcome: null, isRunning: false, progress: null, pendingCount: 0 };
+  const runState: RunState = { outcome: null, isRunning: false, progress: null, pendingCount: 0 };
 
   function getLocalOffReason(): SyncOffReason | null {
     const { isEnabled, link } = settingsState.getState();
@@ -44,7 +44,7 @@ export function createStatusTracker(sources: StatusSources): StatusTracker {
   }
 
   function computeStatus(): SyncStatus {
-    const { outcome, isRunning, progress, pendingCount } = facts;
+    const { outcome, isRunning, progress, pendingCount } = runState;
     const reason = getLocalOffReason();
     if (reason !== null) return { kind: 'off', reason };
     const isUploadDue = outcome?.kind === 'idle' && pendingCount > 0;
@@ -54,11 +54,11 @@ export function createStatusTracker(sources: StatusSources): StatusTracker {
   function computeState(): SyncState {
     const { hasPulled, lastSyncAt } = settingsState.getState();
     const status = computeStatus();
-    const hasFailed = facts.outcome?.kind === 'error';
+    const hasFailed = runState.outcome?.kind === 'error';
     return {
       status,
       lastSyncAt,
-      pendingCount: status.kind === 'off' ? 0 : facts.pendingCount,
+      pendingCount: status.kind === 'off' ? 0 : runState.pendingCount,
       isAwaitingFirstPull: status.kind === 'syncing' && !hasPulled && !hasFailed,
     };
   }
@@ -66,7 +66,7 @@ export function createStatusTracker(sources: StatusSources): StatusTracker {
   const state = createStore(computeState);
 
   function publishState() {
-    if (getLocalOffReason() !== null) facts.outcome = null;
+    if (getLocalOffReason() !== null) runState.outcome = null;
     const nextState = computeState();
     if (!isEqual(nextState, state.getState())) state.setState(nextState);
   }
@@ -77,8 +77,8 @@ export function createStatusTracker(sources: StatusSources): StatusTracker {
   return {
     state,
     getLocalOffReason,
-    update(nextFacts) {
-      Object.assign(facts, nextFacts);
+    update(changes) {
+      Object.assign(runState, changes);
       publishState();
     },
   };

@@ -39,11 +39,11 @@ export function createSyncRunner(dependencies: RunnerDependencies): SyncRunner {
   const { accountLink, ensureServerEntitlement, tracker, syncSettings } = dependencies;
   const { records, clock, network, shouldListen, requestRun, reportError } = dependencies;
   let abortController = new AbortController();
-  let live: { session: CloudSession; unsubscribe: Unsubscribe } | null = null;
+  let subscription: { session: CloudSession; unsubscribe: Unsubscribe } | null = null;
 
   function stopListening() {
-    live?.unsubscribe();
-    live = null;
+    subscription?.unsubscribe();
+    subscription = null;
   }
 
   async function verifyAndPull(session: CloudSession, signal: AbortSignal) {
@@ -75,10 +75,10 @@ export function createSyncRunner(dependencies: RunnerDependencies): SyncRunner {
       },
       reportError,
     });
-    live = { session, unsubscribe };
+    subscription = { session, unsubscribe };
   }
 
-  async function push(session: CloudSession) {
+  async function pushPendingRecords(session: CloudSession) {
     const initialCount = await records.read(countPendingRecords);
     await pushChanges({
       session,
@@ -105,8 +105,8 @@ export function createSyncRunner(dependencies: RunnerDependencies): SyncRunner {
     if (!(await network.isOnline())) return { kind: 'offline' };
 
     if (await records.execute(rewindForRestoredHabits)) stopListening();
-    if (live !== null) {
-      await push(live.session);
+    if (subscription !== null) {
+      await pushPendingRecords(subscription.session);
       return { kind: 'idle' };
     }
 
@@ -115,7 +115,7 @@ export function createSyncRunner(dependencies: RunnerDependencies): SyncRunner {
     if (typeof sessionOrReason === 'string') return { kind: 'off', reason: sessionOrReason };
     const session = guardSession(sessionOrReason, signal);
     await verifyAndPull(session, signal);
-    await push(session);
+    await pushPendingRecords(session);
     return { kind: 'idle' };
   }
 
@@ -138,11 +138,11 @@ export function createSyncRunner(dependencies: RunnerDependencies): SyncRunner {
       if (tracker.getLocalOffReason() !== null) return stopListening();
       const outcome = await exchangeRecords().catch(toFailureOutcome);
       if (outcome?.kind === 'off' || outcome?.kind === 'offline') stopListening();
-      const endFacts = { isRunning: false, progress: null };
+      const endState = { isRunning: false, progress: null };
       await records.read(countPendingRecords).then(
-        (pendingCount) => tracker.update({ ...endFacts, outcome, pendingCount }),
+        (pendingCount) => tracker.update({ ...endState, outcome, pendingCount }),
         async (error: unknown) =>
-          tracker.update({ ...endFacts, outcome: await toFailureOutcome(error) }),
+          tracker.update({ ...endState, outcome: await toFailureOutcome(error) }),
       );
     },
     stopListening,

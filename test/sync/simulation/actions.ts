@@ -18,7 +18,7 @@ function createAction<const Type extends string, Fields>(
 const checkIn = createAction('checkIn', { choice, dayOffset: fc.nat(3), value: fc.nat(8) });
 
 const fault = fc.record({
-  kind: fc.constantFrom('kill', 'dropRequest', 'dropResponse', 'editMeanwhile', 'syncMeanwhile'),
+  kind: fc.constantFrom('kill', 'dropRequest', 'dropResponse', 'concurrentEdit', 'concurrentSync'),
   /** The number of steps (requests, and for a kill also SQL statements) before the fault. */
   stepIndex: choice,
 });
@@ -38,7 +38,7 @@ const action = fc.oneof(
   { weight: 2, arbitrary: createAction('setOnline', { isOnline: fc.boolean() }) },
   {
     weight: 1,
-    arbitrary: createAction('setClockError', { dayCount: fc.integer({ min: -40, max: 40 }) }),
+    arbitrary: createAction('setClockSkew', { dayCount: fc.integer({ min: -40, max: 40 }) }),
   },
   { weight: 2, arbitrary: createAction('purgeLocally', {}) },
   {

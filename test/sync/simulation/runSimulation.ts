@@ -102,7 +102,7 @@ export async function runSimulation(actions: Action[]) {
     );
   }
 
-  /** Once the device knows of the purge, the habit must go on, whole, under its derived id. */
+  /** Once the device knows of the purge, the habit must continue, with all its records, under its derived id. */
   async function expectUnderDerivedId(index: number, { habits, entries, notes }: RecordSet) {
     const purgedIds = await getDevice(index).records.read(({ deletions }) =>
       deletions.listCloudPurgedIds(),
@@ -122,8 +122,8 @@ export async function runSimulation(actions: Action[]) {
       await getDevice(index).sync.synchronize();
     } else {
       await devices[index].synchronizeWithFault(fault, {
-        editMeanwhile: () => checkIn(index, { choice: fault.stepIndex, value: 9 }),
-        syncMeanwhile: () => synchronize((index + 1) % DEVICE_COUNT, null),
+        concurrentEdit: () => checkIn(index, { choice: fault.stepIndex, value: 9 }),
+        concurrentSync: () => synchronize((index + 1) % DEVICE_COUNT, null),
       });
     }
     for (const records of survivingHabits) await expectUnderDerivedId(index, records);
@@ -163,7 +163,7 @@ export async function runSimulation(actions: Action[]) {
         return executeEdit(index, importFile(exportedRecords, action.mode));
       case 'setOnline':
         return device.network.setOnline(action.isOnline);
-      case 'setClockError':
+      case 'setClockSkew':
         return device.clock.setNow(
           toTimestamp(cloud.getServerTime() + action.dayCount * MILLISECONDS_PER_DAY),
         );

@@ -12,7 +12,7 @@ const REQUEST_COUNT_PER_RUN = 10;
 const STEP_COUNT_PER_RUN = 120;
 const TRANSACTION_STATEMENTS = ['BEGIN IMMEDIATE', 'COMMIT'];
 
-type Interference = Record<'editMeanwhile' | 'syncMeanwhile', () => Promise<unknown>>;
+type ConcurrentActions = Record<'concurrentEdit' | 'concurrentSync', () => Promise<unknown>>;
 
 /** Calls `onStatement` before each statement. Preparing each only once makes a seed much faster. */
 function observeStatements(sqlite: SqlJsDatabase, onStatement: () => void) {
@@ -65,14 +65,14 @@ export async function createSimulatedDevice(
 
   function createFaultyTransport(
     { kind, stepIndex }: Fault,
-    interference: Interference,
+    concurrentActions: ConcurrentActions,
   ): Transport {
     let requestIndex = -1;
     return async (_name, send) => {
       requestIndex += 1;
       if (kind === 'kill' || requestIndex !== stepIndex % REQUEST_COUNT_PER_RUN) return send();
-      if (kind === 'editMeanwhile' || kind === 'syncMeanwhile') {
-        await interference[kind]();
+      if (kind === 'concurrentEdit' || kind === 'concurrentSync') {
+        await concurrentActions[kind]();
         return send();
       }
       if (kind === 'dropResponse') send();
@@ -93,11 +93,11 @@ export async function createSimulatedDevice(
   return {
     /** Returns the services of the current process. */
     getServices: () => device,
-    async synchronizeWithFault(fault: Fault, interference: Interference) {
+    async synchronizeWithFault(fault: Fault, concurrentActions: ConcurrentActions) {
       if (fault.kind === 'kill') {
         await killDuringRun(fault.stepIndex);
       } else {
-        device.backend.setTransport(createFaultyTransport(fault, interference));
+        device.backend.setTransport(createFaultyTransport(fault, concurrentActions));
         await device.sync.synchronize();
       }
       device.backend.setTransport(null);

@@ -33,7 +33,7 @@ export function createVersionLog() {
         versionsByPath.set(path, [...(versionsByPath.get(path) ?? []), { deviceIndex, record }]);
       }
     },
-    /** Forgets a device's versions of records that it purged before it had uploaded them. */
+    /** Removes a device's versions of records that it purged before it had uploaded them. */
     discard(deviceIndex: number, paths: string[]) {
       for (const path of paths) {
         const versions = versionsByPath.get(path) ?? [];
@@ -46,11 +46,11 @@ export function createVersionLog() {
     /** Returns the paths at which `records` lack the latest version, ignoring `purgedHabitIds`. */
     listStalePaths(records: RecordSet, purgedHabitIds: Set<string>) {
       const finalRecords = indexRecords(records);
-      const isLost = (path: string, { record }: Version) =>
+      const isStale = (path: string, { record }: Version) =>
         !purgedHabitIds.has(getHabitId(record)) &&
         record.updatedAt > (finalRecords.get(path)?.updatedAt ?? '');
       return [...versionsByPath]
-        .filter(([path, versions]) => versions.some((version) => isLost(path, version)))
+        .filter(([path, versions]) => versions.some((version) => isStale(path, version)))
         .map(([path]) => path);
     },
   };

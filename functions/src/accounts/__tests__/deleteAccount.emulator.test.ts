@@ -64,7 +64,7 @@ it('removes every document and the auth user', async () => {
   expect(await listStoredData(auth.uid)).toEqual([]);
 });
 
-it('leaves other accounts alone', async () => {
+it('does not change other accounts', async () => {
   const other = await createAccountWithData();
   const storedData = await listStoredData(other.uid);
 
@@ -93,7 +93,7 @@ describe('a session of the deleted account', () => {
     expect(await listStoredData(auth.uid)).toEqual([]);
   });
 
-  it('recreates nothing if the deletion happens while the store is being asked', async () => {
+  it('recreates nothing if the deletion happens during the store request', async () => {
     const auth = await createAccountWithData();
     const { verifyStoreProof } = dependencies;
     jest.spyOn(dependencies, 'verifyStoreProof').mockImplementation(async (proof) => {
@@ -120,7 +120,7 @@ describe('a session of the deleted account', () => {
 });
 
 describe('an interrupted deletion', () => {
-  it('has already removed the entitlement for good', async () => {
+  it('has already removed the entitlement permanently', async () => {
     const auth = await createAccountWithData();
     await interruptDeletion(auth);
 
@@ -138,7 +138,7 @@ describe('an interrupted deletion', () => {
     expect(await listStoredData(auth.uid)).toEqual([]);
   });
 
-  it('is finished by the daily job, which spares active accounts', async () => {
+  it('is finished by the daily job, which skips active accounts', async () => {
     const auth = await createAccountWithData();
     const other = await linkAccount();
     await interruptDeletion(auth);

@@ -17,7 +17,7 @@ function verifyToken(response: StubResponse) {
   })(WEB_AUTH_TOKEN);
 }
 
-it("asks the container's caller endpoint, with both tokens percent-encoded", async () => {
+it("requests the container's caller endpoint, with both tokens percent-encoded", async () => {
   await verifyToken({ status: 200, body: IDENTITY });
 
   expect(cloudKit.requestUrls[0]).toMatchObject({

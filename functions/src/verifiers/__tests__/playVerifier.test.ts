@@ -126,7 +126,7 @@ describe('a lifetime purchase', () => {
   });
 });
 
-it('refuses an unknown productId without asking Play', async () => {
+it('refuses an unknown productId without a request to Play', async () => {
   await expect(verifyToken('yeartile.tip')).rejects.toMatchObject(INVALID_PROOF);
   expect(play.requestUrls).toEqual([]);
 });

@@ -50,7 +50,7 @@ const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 const advanceOneMinute = () => jest.advanceTimersByTimeAsync(MILLISECONDS_PER_MINUTE);
 
 describe('launch', () => {
-  it('unlocks from the cache without asking the store', async () => {
+  it('unlocks from the cache without a store request', async () => {
     const { billing, loadService } = await setUpService('yearly');
     const getEntitlement = jest.spyOn(billing, 'getEntitlement');
 
@@ -191,14 +191,14 @@ describe('purchase', () => {
   it('is not overwritten by the response to an earlier request', async () => {
     const { service, getState, billing } = await setUpService('none');
     const staleEntitlement = await billing.getEntitlement();
-    let respond!: (entitlement: StoreEntitlement) => void;
+    let resolveRequest!: (entitlement: StoreEntitlement) => void;
     jest
       .spyOn(billing, 'getEntitlement')
-      .mockReturnValueOnce(new Promise((resolve) => (respond = resolve)));
+      .mockReturnValueOnce(new Promise((resolve) => (resolveRequest = resolve)));
     const refresh = service.refresh();
 
     await service.purchase(PRODUCT_IDS.yearly);
-    respond(staleEntitlement);
+    resolveRequest(staleEntitlement);
     await refresh;
 
     expect(getState().entitlement.status).toBe('pro');

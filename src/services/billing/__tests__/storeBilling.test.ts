@@ -1,8 +1,6 @@
 import { MILLISECONDS_PER_DAY as DAY } from '../../../domain/calendar';
 import { PRODUCT_IDS } from '../../../domain/entitlement';
-import { buildProduct, buildPurchase, NOW, setUpStoreBilling } from './storeBillingSetup';
-
-const LIFETIME = buildPurchase({ productId: PRODUCT_IDS.lifetime, expiresAt: null });
+import { buildProduct, buildPurchase, LIFETIME, NOW, setUpStoreBilling } from './storeBillingSetup';
 
 describe('offerings', () => {
   it('lists the plans in paywall order, whatever order the store uses', async () => {

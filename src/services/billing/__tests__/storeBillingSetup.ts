@@ -27,6 +27,8 @@ export function buildPurchase(overrides: Partial<StorePurchase> = {}): StorePurc
   };
 }
 
+export const LIFETIME = buildPurchase({ productId: PRODUCT_IDS.lifetime, expiresAt: null });
+
 interface SetupOptions {
   platform?: PlatformName;
   purchases?: StorePurchase[];

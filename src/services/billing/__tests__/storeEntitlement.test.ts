@@ -1,8 +1,6 @@
 import { MILLISECONDS_PER_DAY as DAY } from '../../../domain/calendar';
 import { PRODUCT_IDS } from '../../../domain/entitlement';
-import { buildPurchase, NOW, setUpStoreBilling } from './storeBillingSetup';
-
-const LIFETIME = buildPurchase({ productId: PRODUCT_IDS.lifetime, expiresAt: null });
+import { buildPurchase, LIFETIME, NOW, setUpStoreBilling } from './storeBillingSetup';
 
 const getEntitlement = (options: Parameters<typeof setUpStoreBilling>[0]) =>
   setUpStoreBilling(options).billing.getEntitlement();

@@ -42,7 +42,7 @@ function getSyncErrorCode(error: FirebaseError): SyncErrorCode {
 /** Converts an error of the Firebase SDK, and returns any other error as it is. */
 export function toSyncError(error: unknown): unknown {
   if (!(error instanceof FirebaseError)) return error;
-  return new SyncError(getSyncErrorCode(error), `Firebase answered ${error.code}`, {
+  return new SyncError(getSyncErrorCode(error), `Firebase error code ${error.code}`, {
     cause: error,
   });
 }

@@ -12,7 +12,7 @@ import type { PlatformName } from '../core/platform';
 import type { StoreEntitlement } from './billing';
 import type { StoreInstall, StorePurchase } from './nativeStore';
 
-export interface StoreFacts {
+export interface StoreSnapshot {
   purchases: StorePurchase[];
   /** Null when the store could not report it. */
   install: StoreInstall | null;
@@ -41,7 +41,7 @@ function isInTrial({ hasTrialOffer, purchasedAt, expiresAt }: StorePurchase, now
 
 /** Picks the longest-lasting access: lifetime, then grandfathered, then a subscription. */
 export function selectGrant(
-  { purchases, install }: StoreFacts,
+  { purchases, install }: StoreSnapshot,
   firstProBuildNumber: number,
   now: number,
 ): Grant {
@@ -68,7 +68,7 @@ function getExpiry(purchase: StorePurchase | undefined): string | null {
 
 export function toStoreEntitlement(
   { status, purchase }: Grant,
-  { purchases, install }: StoreFacts,
+  { purchases, install }: StoreSnapshot,
 ): StoreEntitlement {
   return {
     status,
@@ -83,7 +83,7 @@ export function toStoreEntitlement(
 
 export function toPurchaseProof(
   { status, purchase }: Grant,
-  { install }: StoreFacts,
+  { install }: StoreSnapshot,
   platform: PlatformName,
 ): PurchaseProof | null {
   if (status === 'grandfathered') {
