@@ -14,8 +14,7 @@ service cloud.firestore {
       let entitlement = get(/databases/$(database)/documents/entitlements/$(uid)).data;
       return entitlement.status in ['trial', 'pro', 'lifetime', 'grandfathered']
         && (entitlement.expiresAt == null || entitlement.expiresAt > request.time)
-        && entitlement.get('accountGeneration', null)
-          == request.auth.token.get('accountGeneration', null);
+        && entitlement.accountGeneration == request.auth.token.accountGeneration;
     }
 
     function isLaterVersion(record) {

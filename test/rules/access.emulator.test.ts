@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc } from 'firebase/firestore';
 
 import { COLLECTION_NAMES } from '../../src/domain/records';
@@ -41,25 +42,27 @@ describe.each(COLLECTION_NAMES)('%s', (name) => {
   describe.each([
     ['a signed-out client', () => connectSignedOut()],
     ['another entitled user', () => otherUser.firestore],
-  ])('%s', (_description, connect) => {
+  ])('%s', (_description, getFirestore) => {
     it('cannot read a record', async () => {
       const { path } = await storeRecord(owner);
-      await expectDenied(getDoc(doc(connect(), path)));
+      await expectDenied(getDoc(doc(getFirestore(), path)));
     });
 
     it('cannot list the records', async () => {
-      await expectDenied(getDocs(collection(connect(), `users/${owner.uid}/${name}`)));
+      await expectDenied(getDocs(collection(getFirestore(), `users/${owner.uid}/${name}`)));
     });
 
     it('cannot create a record', async () => {
       const record = buildRecord();
       const path = getRecordPath(owner.uid, name, record);
-      await expectDenied(setDoc(doc(connect(), path), toDocument(record)));
+      await expectDenied(setDoc(doc(getFirestore(), path), toDocument(record)));
     });
 
     it('cannot update a record', async () => {
       const { record, path } = await storeRecord(owner);
-      await expectDenied(setDoc(doc(connect(), path), toDocument(record, { updatedAt: LATER })));
+      await expectDenied(
+        setDoc(doc(getFirestore(), path), toDocument(record, { updatedAt: LATER })),
+      );
     });
   });
 
@@ -123,6 +126,11 @@ describe('entitlement status', () => {
 it('refuses a write by a session from before the account was deleted and linked again', async () => {
   const entitlement = { ...buildEntitlement('pro', 30), accountGeneration: 'second-generation' };
   const user = await createUser(entitlement);
+  await expectDenied(user.writeRecord('entries', RECORD_BUILDERS.entries()));
+});
+
+it('refuses a write when neither the session nor the entitlement has an accountGeneration', async () => {
+  const user = await createUser(omit(buildEntitlement('pro', 30), ['accountGeneration']), {});
   await expectDenied(user.writeRecord('entries', RECORD_BUILDERS.entries()));
 });
 

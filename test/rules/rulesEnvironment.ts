@@ -59,10 +59,12 @@ export function setUpRulesEnvironment() {
     );
   }
 
-  async function createUser(entitlement: object | null = buildEntitlement('pro', 30)) {
+  async function createUser(
+    entitlement: object | null = buildEntitlement('pro', 30),
+    claims: object = { accountGeneration: ACCOUNT_GENERATION },
+  ) {
     const uid = randomUUID();
     if (entitlement !== null) await writeAsServer(`entitlements/${uid}`, entitlement);
-    const claims = { accountGeneration: ACCOUNT_GENERATION };
     const firestore = environment.authenticatedContext(uid, claims).firestore();
 
     function writeRecord(name: CollectionName, record: AnyRecord, overrides: object = {}) {

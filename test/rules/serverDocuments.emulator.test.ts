@@ -34,11 +34,11 @@ describe.each([
   ['a signed-out client', () => connectSignedOut()],
   ['another user', () => otherUser.firestore],
   ['the owner', () => owner.firestore],
-])('%s', (_description, connect) => {
+])('%s', (_description, getFirestore) => {
   describe.each(['entitlements', 'purchases', 'users', 'users/{uid}/pendingPurges'])(
     '%s',
     (path) => {
-      const getCollection = () => collection(connect(), path.replace('{uid}', owner.uid));
+      const getCollection = () => collection(getFirestore(), path.replace('{uid}', owner.uid));
 
       it('cannot create a document', async () => {
         await expectDenied(setDoc(doc(getCollection(), randomUUID()), { uid: owner.uid }));
@@ -59,11 +59,19 @@ describe.each([
   );
 
   it('cannot read a purchase', async () => {
-    await expectDenied(getDoc(doc(connect(), `purchases/${owner.uid}`)));
+    await expectDenied(getDoc(doc(getFirestore(), `purchases/${owner.uid}`)));
+  });
+
+  it('cannot read an account document', async () => {
+    await expectDenied(getDoc(doc(getFirestore(), `users/${owner.uid}`)));
+  });
+
+  it('cannot write to an unknown collection of the user', async () => {
+    await expectDenied(setDoc(doc(getFirestore(), `users/${owner.uid}/roles/admin`), {}));
   });
 
   it('cannot query the habits of all users', async () => {
-    await expectDenied(getDocs(collectionGroup(connect(), 'habits')));
+    await expectDenied(getDocs(collectionGroup(getFirestore(), 'habits')));
   });
 });
 
