@@ -26,7 +26,8 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
 
   async function openAndMigrate(): Promise<OpenDatabase> {
     const connection = await openConnection();
-    await connection.execute('PRAGMA journal_mode = WAL');
+    // Large pages make whole histories faster to read and write. Only a new file takes the size.
+    await connection.execute('PRAGMA page_size = 16384; PRAGMA journal_mode = WAL');
     await migrateDatabase(connection);
     return { connection, repositories: createRepositories(connection) };
   }

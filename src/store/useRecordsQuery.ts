@@ -1,11 +1,9 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import type { RecordsService } from '../services/records/recordsService';
+import type { Repositories } from '../db/repositories';
 import type { RecordChanges } from '../services/records/recordsTransaction';
 import { useServices } from './AppContext';
-
-type Repositories = Parameters<Parameters<RecordsService['read']>[0]>[0];
 
 interface RecordsQueryOptions<Result> {
   queryKey: string[];

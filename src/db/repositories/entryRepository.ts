@@ -11,6 +11,7 @@ import { DAY_KEY_MAPPING, type DayKey } from './dayKey';
 import { createRecordRepository, type RecordRepository } from './recordRepository';
 
 export interface EntryRepository extends RecordRepository<Entry, DayKey> {
+  loadHistory(habitId: string): Promise<EntryHistory>;
   /** Returns every history by habit id, also those whose habit sync has yet to deliver. */
   loadHistories(): Promise<Map<string, EntryHistory>>;
 }
@@ -40,12 +41,12 @@ function fromRow(row: ReturnType<typeof toRow>): Entry {
 }
 
 // One aggregated row a habit crosses the native boundary far faster than an object for each entry.
-const HISTORY_QUERY = `
+const SELECT_HISTORY = `
   SELECT habit_id,
          json_group_array(day_index) AS days,
          json_group_array(value) AS "values",
          json_group_array(rescued * ${EntryFlag.Rescued} + skipped * ${EntryFlag.Skipped}) AS flags
-  FROM entries GROUP BY habit_id`;
+  FROM entries`;
 
 type HistoryRow = Record<'habit_id' | 'days' | 'values' | 'flags', string>;
 
@@ -66,8 +67,13 @@ export function createEntryRepository(connection: SqlConnection): EntryRepositor
       toRow,
       fromRow,
     }),
+    async loadHistory(habitId) {
+      const sql = `${SELECT_HISTORY} WHERE habit_id = ? GROUP BY habit_id`;
+      const [row] = await connection.query<HistoryRow>(sql, [habitId]);
+      return row === undefined ? EMPTY_HISTORY : toHistory(row);
+    },
     async loadHistories() {
-      const rows = await connection.query<HistoryRow>(HISTORY_QUERY);
+      const rows = await connection.query<HistoryRow>(`${SELECT_HISTORY} GROUP BY habit_id`);
       return new Map(rows.map((row) => [row.habit_id, toHistory(row)]));
     },
   };

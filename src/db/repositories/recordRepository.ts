@@ -1,4 +1,4 @@
-import { groupBy, mapValues } from 'es-toolkit';
+import { groupBy, mapValues, range } from 'es-toolkit';
 
 import type { SqlConnection, SqlValue } from '../sqlConnection';
 
@@ -39,9 +39,12 @@ export interface RecordRepository<Item, Key = Item> {
   removeByHabit(habitId: string): Promise<void>;
 }
 
-/** Returns the SQL for items 0 to `count` − 1 of each array in `json_each(?) AS item`. */
-function selectJsonItems(count: number): string {
-  return Array.from({ length: count }, (_, index) => `item.value ->> ${index}`).join(', ');
+/** Returns a query that turns one parameter, a JSON array of arrays, into rows. */
+function selectJsonRows(columnCount: number): string {
+  const columns = range(columnCount).map((index) => `json_extract(item, '$[${index}]')`);
+  // Without MATERIALIZED, SQLite converts each array again for every column.
+  return `WITH items AS MATERIALIZED (SELECT jsonb(value) AS item FROM json_each(?))
+          SELECT ${columns.join(', ')} FROM items`;
 }
 
 // Rows cross the native boundary as JSON text in both directions. That is several times
@@ -121,7 +124,7 @@ export function createRecordRepository<
       const rows = records.map(mapping.toRow).map((row) => columns.map((column) => row[column]));
       await connection.run(
         `INSERT OR REPLACE INTO ${tableName} (${columns.join(', ')}, is_pending)
-         SELECT ${selectJsonItems(columns.length)}, ? FROM json_each(?) AS item`,
+         SELECT *, ? FROM (${selectJsonRows(columns.length)})`,
         [Number(isPending), JSON.stringify(rows)],
       );
     },
@@ -129,7 +132,7 @@ export function createRecordRepository<
       const versions = records.map((record) => [...mapping.toKeyValues(record), record.updatedAt]);
       return connection.run(
         `UPDATE ${tableName} SET is_pending = 0 WHERE (${keyList}, updated_at) IN
-         (SELECT ${selectJsonItems(keyColumns.length + 1)} FROM json_each(?) AS item)`,
+         (${selectJsonRows(keyColumns.length + 1)})`,
         [JSON.stringify(versions)],
       );
     },

@@ -1,7 +1,6 @@
 import { isEqual, uniq } from 'es-toolkit';
 
 import type { DayIndex } from '../../domain/calendar';
-import { applyEntries, EMPTY_HISTORY } from '../../domain/entryHistory';
 import { applyHabitEdit } from '../../domain/habitEdits';
 import {
   getNextSortOrder,
@@ -101,8 +100,7 @@ export interface HabitEdit {
 export function editHabit(habitId: string, edit: HabitEdit): Command {
   return async (transaction) => {
     const { draft, reminderTimes, applyToPastDays } = edit;
-    const entries = await transaction.repositories.entries.listByHabit(habitId);
-    const history = applyEntries(EMPTY_HISTORY, entries);
+    const history = await transaction.repositories.entries.loadHistory(habitId);
     await changeHabits([habitId], (habit, today) =>
       applyHabitEdit(habit, draft, { today, history, applyToPastDays }),
     )(transaction);
