@@ -65,7 +65,7 @@ export interface BackupService extends Service {
 }
 
 interface BackupDependencies {
-  records: Pick<RecordsService, 'execute' | 'read'>;
+  records: RecordsService;
   clock: Clock;
   calendar: Pick<CalendarService, 'readToday'>;
   lifecycle: AppLifecycle;
@@ -82,6 +82,12 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
 
   /** A backup reads in several steps, so it must not overlap an import or another backup. */
   const runExclusive = createTaskQueue();
+
+  /** Identifies the split export whose part was the last change. Its parts share a safety backup. */
+  let lastPartExportedAt: string | null = null;
+  records.subscribe(() => {
+    lastPartExportedAt = null;
+  });
 
   function shareParts(baseName: string, type: 'json' | 'csv', parts: FileChunks[]) {
     const date = toLocalDate(calendar.readToday());
@@ -153,9 +159,11 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
       // What other devices added must be in the safety backup, and must be replaced too.
       if (mode === 'replace') await pullLatest();
       return runExclusive(async () => {
-        const name = await takeSafetyBackup('import');
+        const isNextPart = file.part !== null && file.exportedAt === lastPartExportedAt;
+        const name = isNextPart ? null : await takeSafetyBackup('import');
         const reportShare = (share: number) => onProgress({ stage: 'saving', share });
         const counts = await records.execute(importRecords(file, mode, reportShare));
+        lastPartExportedAt = file.part === null ? null : file.exportedAt;
         // Only after the commit: the oldest backup may be the one that is being restored.
         if (name !== null) await rotateSafetyBackups(backupDirectory, name).catch(reportError);
         return counts;

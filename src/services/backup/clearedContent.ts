@@ -1,7 +1,7 @@
 import { differenceBy } from 'es-toolkit';
 
 import { type LocalDate, toDayIndex, toLocalDate } from '../../domain/calendar';
-import { EMPTY_DAY_VALUE, EMPTY_HISTORY, type EntryHistory } from '../../domain/entryHistory';
+import { EMPTY_DAY_VALUE, type EntryHistory } from '../../domain/entryHistory';
 import type { Entry } from '../../domain/records';
 import type { RecordsTransaction } from '../records/recordsTransaction';
 import type { HabitContent, PlannedHabit } from './importPlan';
@@ -23,15 +23,14 @@ function listMissingDates(
 
 /**
  * Returns the habit's stored records that the file lacks, cleared or marked deleted. They are saved
- * rather than removed, because sync never deletes by absence. `histories` holds the stored entries.
+ * rather than removed, because sync never deletes by absence.
  */
 export async function listClearedContent(
   { repositories, timestamp }: RecordsTransaction,
   planned: PlannedHabit,
-  histories: ReadonlyMap<string, EntryHistory>,
 ): Promise<HabitContent> {
   const habitId = planned.habit.id;
-  const dates = listMissingDates(histories.get(habitId) ?? EMPTY_HISTORY, planned.entries);
+  const dates = listMissingDates(await repositories.entries.loadHistory(habitId), planned.entries);
   const entries = await repositories.entries.findMany(dates.map((date) => ({ habitId, date })));
   const notes = await repositories.notes.listByHabit(habitId);
   const reminders = planned.keepsSettings ? [] : await repositories.reminders.listByHabit(habitId);

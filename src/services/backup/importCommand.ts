@@ -76,16 +76,10 @@ export function importRecords(
       return yieldToUi();
     }
 
-    const histories =
-      mode === 'replace' ? await transaction.repositories.entries.loadHistories() : null;
     const counts = { habitCount: 0, entryCount: 0, noteCount: 0 };
     for (const planned of plan.habits) {
-      if (histories !== null) {
-        await saveContent(
-          await listClearedContent(transaction, planned, histories),
-          save,
-          yieldToUi,
-        );
+      if (mode === 'replace') {
+        await saveContent(await listClearedContent(transaction, planned), save, yieldToUi);
       }
       const isHabitSaved = await saveHabit(transaction, planned, mode);
       const { entryCount, noteCount } = countContent(await saveContent(planned, save, reportChunk));

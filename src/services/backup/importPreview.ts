@@ -1,8 +1,9 @@
 import { sumBy } from 'es-toolkit';
 
+import type { EntryRepository } from '../../db/repositories/entryRepository';
 import type { DayIndex } from '../../domain/calendar';
-import { applyEntries, EMPTY_HISTORY } from '../../domain/entryHistory';
-import { compareHabits, type Entry, type Habit } from '../../domain/records';
+import { applyEntries, EMPTY_HISTORY, type EntryHistory } from '../../domain/entryHistory';
+import { compareHabits } from '../../domain/records';
 import { type HabitSummary, summarizeHabit } from '../../domain/summary';
 import { createUiYielder } from '../core/yieldToUi';
 import type { RecordsService } from '../records/recordsService';
@@ -46,23 +47,30 @@ function listApplicableAdjustments({ adjustments, keepsSettings }: PlannedHabit)
   return adjustments.filter(({ type }) => !keepsSettings || !settingTypes.includes(type));
 }
 
-function previewHabit(
-  planned: PlannedHabit,
-  storedEntries: Entry[],
-  today: DayIndex,
-): HabitPreview {
-  const { habit, storedHabit, entries } = planned;
-  const summarize = (winner: Habit, winners: Entry[]) =>
-    summarizeHabit(winner, applyEntries(EMPTY_HISTORY, winners), today);
+async function loadMergedHistory(
+  repository: EntryRepository,
+  { habit, entries }: PlannedHabit,
+): Promise<EntryHistory> {
+  // One part of a split export has no entries for most of its habits.
+  const storedEntries = entries.length > 0 ? await repository.listByHabit(habit.id) : [];
   const storedUpdatedAts = new Map(storedEntries.map((entry) => [entry.date, entry.updatedAt]));
   const newerEntries = entries.filter(
     (entry) => entry.updatedAt > (storedUpdatedAts.get(entry.date) ?? ''),
   );
+  return applyEntries(await repository.loadHistory(habit.id), newerEntries);
+}
+
+function previewHabit(
+  planned: PlannedHabit,
+  mergedHistory: EntryHistory,
+  today: DayIndex,
+): HabitPreview {
+  const { habit, storedHabit, entries } = planned;
   const newerHabit = storedHabit && storedHabit.updatedAt >= habit.updatedAt ? storedHabit : habit;
   return {
     summaries: {
-      merge: summarize(newerHabit, [...storedEntries, ...newerEntries]),
-      replace: summarize(habit, entries),
+      merge: summarizeHabit(newerHabit, mergedHistory, today),
+      replace: summarizeHabit(habit, applyEntries(EMPTY_HISTORY, entries), today),
     },
     isStored: storedHabit !== undefined,
     adjustments: listApplicableAdjustments(planned),
@@ -83,10 +91,8 @@ export async function previewImport(
 
   const habits: HabitPreview[] = [];
   for (const planned of liveHabits) {
-    const storedEntries = await records.read(({ entries }) =>
-      entries.listByHabit(planned.habit.id),
-    );
-    habits.push(previewHabit(planned, storedEntries, today));
+    const mergedHistory = await records.read(({ entries }) => loadMergedHistory(entries, planned));
+    habits.push(previewHabit(planned, mergedHistory, today));
     await yieldToUi();
   }
   const counts = liveHabits.map(countContent);

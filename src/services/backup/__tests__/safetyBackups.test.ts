@@ -78,6 +78,33 @@ describe('with seven backups from before imports', () => {
   });
 });
 
+describe('the parts of a split export', () => {
+  const buildPart = (number, date) => ({
+    ...buildExportFile({ habits: [habit], entries: [buildEntry(habit, date)] }),
+    part: { number, count: 2 },
+  });
+
+  async function importFirstPart() {
+    const device = await createBackupDevice({ habits: [habit] });
+    await device.importFile(buildPart(1, '2027-01-01'), 'merge');
+    device.advanceDays(1);
+    return device;
+  }
+
+  test('share the backup from before the first', async () => {
+    const device = await importFirstPart();
+    await device.importFile(buildPart(2, '2027-01-02'), 'merge');
+    expect(await listBackupDates(device)).toEqual([TODAY]);
+  });
+
+  test('each take a backup when a record changed between them', async () => {
+    const device = await importFirstPart();
+    await device.pullRecords({ entries: [buildEntry(habit, TODAY)] });
+    await device.importFile(buildPart(2, '2027-01-02'), 'merge');
+    expect(await listBackupDates(device)).toEqual(['2027-01-15', TODAY]);
+  });
+});
+
 test('the new backup is kept after the clock was set back', async () => {
   const device = await createBackupDevice({ habits: [habit] });
   await takeDailyBackups(device, 7);
