@@ -1,13 +1,13 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import type { Repositories } from '../db/repositories';
+import type { Query } from '../services/records/recordsService';
 import type { RecordChanges } from '../services/records/recordsTransaction';
 import { useServices } from './AppContext';
 
 interface RecordsQueryOptions<Result> {
   queryKey: string[];
-  query(repositories: Repositories): Promise<Result>;
+  query: Query<Result>;
   isAffectedBy(changes: RecordChanges): boolean;
 }
 

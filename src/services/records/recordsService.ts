@@ -12,11 +12,13 @@ import {
 /** A change to records, such as those in `dayCommands.ts` and `habitCommands.ts`. */
 export type Command<Result = void> = (transaction: RecordsTransaction) => Promise<Result>;
 
+export type Query<Result> = (repositories: Repositories) => Promise<Result>;
+
 /** The single write path: screens, widgets, notification actions, import and sync all use it. */
 export interface RecordsService {
   /** Runs `command` in one queued transaction, then tells the subscribers what it wrote. */
   execute<Result>(command: Command<Result>): Promise<Result>;
-  read<Result>(query: (repositories: Repositories) => Promise<Result>): Promise<Result>;
+  read<Result>(query: Query<Result>): Promise<Result>;
   /** A `listener` that throws is reported. It fails neither the commit nor another listener. */
   subscribe(listener: (changes: RecordChanges) => void): Unsubscribe;
 }
