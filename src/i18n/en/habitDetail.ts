@@ -11,6 +11,7 @@ export const habitDetail = {
   },
   grid: {
     pastYear: 'Past year',
+    met: 'Goal met',
     missed: 'Missed',
     skipped: 'Skipped or paused',
     less: 'Less',

@@ -14,6 +14,7 @@ export const habitDetail: Translated<typeof english> = {
   },
   grid: {
     pastYear: 'Último año',
+    met: 'Cumplido',
     missed: 'Sin cumplir',
     skipped: 'Omitido o en pausa',
     less: 'Menos',

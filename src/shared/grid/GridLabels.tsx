@@ -7,9 +7,9 @@ import type { GridRange } from '../../domain/gridRange';
 import { useLocalization } from '../../i18n/LocalizationContext';
 import { FIXED_SIZE_FONT_SCALE } from '../../theme/tokens';
 import { Text } from '../components/Text';
+import { MONTH_LABELS_HEIGHT } from './explorerLayout';
 import { GRID_PITCH, SQUARE_SIDE } from './gridPaths';
 
-export const MONTH_LABELS_HEIGHT = 22;
 const MONTH_LABEL_WIDTH = 30;
 
 interface LabelsProps {

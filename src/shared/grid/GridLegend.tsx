@@ -18,18 +18,25 @@ function Label({ children }: { children: ReactNode }) {
   );
 }
 
-/** Explains the shades, and the skipped and rescued marks when `squares` has any. */
-export function GridLegend({
-  squares,
-  colour,
-}: {
+interface GridLegendProps {
   squares: Squares;
   colour: string;
-}): ReactElement {
+  /** Whether any square is partly filled. */
+  hasShades: boolean;
+}
+
+/** Explains the squares. Shades, skips and rescues appear only when the grid has any. */
+export function GridLegend({ squares, colour, hasShades }: GridLegendProps): ReactElement {
   const { t } = useLocalization();
   const squareProps = { colour, size: SQUARE_SIZE };
   return (
     <View style={styles.legend}>
+      {!hasShades && (
+        <View style={styles.item}>
+          <DaySquare {...squareProps} state={Square.Level4} />
+          <Label>{t('habitDetail.grid.met')}</Label>
+        </View>
+      )}
       <View style={styles.item}>
         <DaySquare {...squareProps} state={Square.Missed} />
         <Label>{t('habitDetail.grid.missed')}</Label>
@@ -46,13 +53,15 @@ export function GridLegend({
           <Label>{t('daySheet.status.rescued')}</Label>
         </View>
       )}
-      <View style={[styles.item, styles.levels]}>
-        <Label>{t('habitDetail.grid.less')}</Label>
-        {LEVELS.map((state) => (
-          <DaySquare key={state} {...squareProps} state={state} />
-        ))}
-        <Label>{t('habitDetail.grid.more')}</Label>
-      </View>
+      {hasShades && (
+        <View style={[styles.item, styles.levels]}>
+          <Label>{t('habitDetail.grid.less')}</Label>
+          {LEVELS.map((state) => (
+            <DaySquare key={state} {...squareProps} state={state} />
+          ))}
+          <Label>{t('habitDetail.grid.more')}</Label>
+        </View>
+      )}
     </View>
   );
 }
