@@ -6,12 +6,12 @@ import { getDayProgress } from '../../../domain/dayProgress';
 import type { Timeline } from '../../../domain/timeline';
 import { describeGoal, describeSchedule } from '../../../i18n/habitText';
 import { useLocalization } from '../../../i18n/LocalizationContext';
-import { Button } from '../../../shared/components/Button';
 import { CheckInButton } from '../../../shared/components/CheckInButton';
 import { getHabitIcon } from '../../../shared/components/Icon';
 import { IconTile } from '../../../shared/components/IconTile';
 import { useIsNarrow } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
+import { TimerButton } from '../../../shared/components/TimerButton';
 import { useAcceptedRescueTarget } from '../../../store/useAcceptedRescueTarget';
 import { useAppStore } from '../../../store/AppContext';
 import { SPACING } from '../../../theme/tokens';
@@ -29,9 +29,8 @@ export const HabitHeading = memo(function HabitHeading(props: {
   const firstWeekday = useAppStore((state) => state.firstWeekday);
   const progress = getDayProgress(props.timeline, today);
   const rescueTarget = useAcceptedRescueTarget(habitId);
-  const isCheckbox = habit.mode === 'build' && habit.goalType === 'once';
   const captionParts = [
-    !isCheckbox && describeGoal(localization, habit, habit),
+    habit.goalType !== 'once' && describeGoal(localization, habit, habit),
     describeSchedule(localization, habit, firstWeekday),
     progress.week && localization.t('habit.progress.week', { ...progress.week }),
   ];
@@ -60,15 +59,7 @@ export const HabitHeading = memo(function HabitHeading(props: {
           />
         )}
       </View>
-      {habit.goalType === 'minutes' && !habit.archived && (
-        <Button
-          label={localization.t('daySheet.startTimer')}
-          icon="timer-outline"
-          variant="secondary"
-          isCompact
-          onPress={() => navigation.navigate('Timer', { habitId })}
-        />
-      )}
+      {habit.goalType === 'minutes' && !habit.archived && <TimerButton habitId={habitId} />}
     </>
   );
 });

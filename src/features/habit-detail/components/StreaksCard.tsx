@@ -10,6 +10,7 @@ import { useLocalization } from '../../../i18n/LocalizationContext';
 import { Card } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
 import { Metrics } from '../../../shared/components/Metrics';
+import { useIsNarrow } from '../../../shared/components/Screen';
 import { Touchable } from '../../../shared/components/Touchable';
 import { useColours } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
@@ -23,8 +24,12 @@ export const StreaksCard = memo(function StreaksCard(props: {
   const { t } = localization;
   const navigation = useNavigation();
   const { secondaryText } = useColours();
+  const isNarrow = useIsNarrow();
+  const { direction } = statistics.trend;
+  // Without its word, as Statistics shows it, the sign of a flat trend reads as an equation.
+  const trendText = direction === 'flat' ? '' : ` ${TREND_ARROWS[direction]}`;
   const rateText = statistics.hasEnoughData
-    ? `${describeRate(localization, getRate(statistics))} ${TREND_ARROWS[statistics.trend.direction]}`
+    ? describeRate(localization, getRate(statistics)) + trendText
     : t('habitDetail.noRateYet');
   const items = [
     {
@@ -43,7 +48,10 @@ export const StreaksCard = memo(function StreaksCard(props: {
       aria-label={items.map(({ label, value }) => `${label}: ${value}`).join('. ')}
       onPress={() => navigation.navigate('Statistics', { habitId: habit.id })}
     >
-      <Card importantForAccessibility="no-hide-descendants" style={styles.card}>
+      <Card
+        importantForAccessibility="no-hide-descendants"
+        style={[styles.card, isNarrow && styles.narrowCard]}
+      >
         <Metrics items={items} />
         <Icon name="chevron-right" size={20} colour={secondaryText} />
       </Card>
@@ -53,4 +61,6 @@ export const StreaksCard = memo(function StreaksCard(props: {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
+  // Puts the chevron on the last of the stacked lines, which names Statistics.
+  narrowCard: { alignItems: 'flex-end', gap: SPACING.xs },
 });

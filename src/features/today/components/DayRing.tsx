@@ -24,9 +24,21 @@ export function DayRing({ day }: { day: DayIndex }): ReactElement {
       day,
     ),
   );
-  const share = dueCount === 0 ? 1 : metCount / dueCount;
+  const share = dueCount === 0 ? 0 : metCount / dueCount;
   const label =
     dueCount === 0 ? t('today.restDay.title') : t('today.share', { metCount, dueCount });
+
+  function renderCentre() {
+    if (dueCount === 0) {
+      return <Icon name="weather-night" size={20} colour={colours.secondaryText} />;
+    }
+    if (share === 1) return <Icon name="check-bold" size={20} colour={colours.accentText} />;
+    return (
+      <Text variant="badge" allowFontScaling={false}>
+        {dueCount < MIN_COUNT_FOR_PERCENT ? `${metCount}/${dueCount}` : formatPercent(share)}
+      </Text>
+    );
+  }
 
   return (
     <View accessible role="img" aria-label={label} style={styles.ring}>
@@ -37,13 +49,7 @@ export function DayRing({ day }: { day: DayIndex }): ReactElement {
         colour={colours.primary}
         trackColour={colours.missedSquare}
       />
-      {share === 1 ? (
-        <Icon name="check-bold" size={20} colour={colours.accentText} />
-      ) : (
-        <Text variant="badge" allowFontScaling={false}>
-          {dueCount < MIN_COUNT_FOR_PERCENT ? `${metCount}/${dueCount}` : formatPercent(share)}
-        </Text>
-      )}
+      {renderCentre()}
     </View>
   );
 }

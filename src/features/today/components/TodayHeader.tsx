@@ -34,7 +34,7 @@ export function TodayHeader({ day, hasHabits, onChangeDay }: TodayHeaderProps): 
   function renderDayButton(direction: 'left' | 'right', label: string, targetDay: DayIndex) {
     return (
       <IconButton
-        icon={`calendar-arrow-${direction}`}
+        icon={`chevron-${direction}`}
         label={label}
         colour={colours.secondaryText}
         backgroundColour={colours.subtleFill}
@@ -84,6 +84,7 @@ export function TodayHeader({ day, hasHabits, onChangeDay }: TodayHeaderProps): 
         <Button
           label={t('today.backToToday')}
           icon="calendar-today"
+          variant="secondary"
           isCompact
           onPress={() => onChangeDay(today)}
           style={styles.backButton}
