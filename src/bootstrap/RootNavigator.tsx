@@ -9,6 +9,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { NavigationRef, RouteParams } from '../shared/navigation/routes';
 import { useAppStore } from '../store/AppContext';
@@ -32,6 +33,12 @@ const PRESENTATIONS = {
   },
 } satisfies Record<string, NativeStackNavigationOptions>;
 
+/** iOS does not apply Reduce Motion to `slide_from_bottom`. */
+const REDUCED_MOTION_PRESENTATIONS = {
+  ...PRESENTATIONS,
+  modal: { ...PRESENTATIONS.modal, animation: 'fade' },
+} satisfies Record<string, NativeStackNavigationOptions>;
+
 /** Widgets open `yeartile://habit/<id>`. No link reaches any other screen. */
 const LINKING: LinkingOptions<RouteParams> = {
   prefixes: ['yeartile://'],
@@ -52,6 +59,7 @@ function useNavigationTheme(): Theme {
 export function RootNavigator({ navigationRef }: { navigationRef: NavigationRef }): ReactElement {
   const isEntitled = useAppStore((state) => state.isEntitled);
   const theme = useNavigationTheme();
+  const presentations = useReducedMotion() ? REDUCED_MOTION_PRESENTATIONS : PRESENTATIONS;
   const [isReady, setIsReady] = useState(false);
   useNotificationDestination(navigationRef, isReady && isEntitled);
   const userAccess = isEntitled ? 'entitled' : 'unentitled';
@@ -79,7 +87,7 @@ export function RootNavigator({ navigationRef }: { navigationRef: NavigationRef 
             // Closes a route that everyone can open when the gate opens or closes under it.
             navigationKey={userAccess}
             component={component as ComponentType<object>}
-            options={PRESENTATIONS[presentation]}
+            options={presentations[presentation]}
             layout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
           />
         ))}

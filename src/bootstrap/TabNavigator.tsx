@@ -80,7 +80,11 @@ export function TabNavigator(): ReactElement {
               paddingStart: insets.left + SPACING.xs,
               paddingEnd: SPACING.xs,
             }
-          : { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: SPACING.xs, elevation: 0 },
+          : {
+              height: TAB_BAR_HEIGHT + Math.max(insets.bottom, SPACING.xs),
+              paddingTop: SPACING.xs,
+              elevation: 0,
+            },
       }}
     >
       {TABS.map(({ name, labelKey, icon, component }) => (
