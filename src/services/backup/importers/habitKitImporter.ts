@@ -147,27 +147,24 @@ export async function importHabitKit(json: unknown, context: ImportContext): Pro
   const groups = new Map<string, HabitRecords & { habit: HabitKitHabit }>(
     habits.map((habit) => [habit.id, { habit, completions: [], intervals: [], reminders: [] }]),
   );
-  let orphanCount = 0;
-  function findGroup({ habitId }: { habitId: string }) {
-    if (!groups.has(habitId)) orphanCount++;
-    return groups.get(habitId);
-  }
-  for (const completion of file.completions) findGroup(completion)?.completions.push(completion);
-  for (const interval of file.intervals) findGroup(interval)?.intervals.push(interval);
-  for (const reminder of file.reminders) findGroup(reminder)?.reminders.push(reminder);
+  const { completions, intervals, reminders } = file;
+  for (const item of completions) groups.get(item.habitId)?.completions.push(item);
+  for (const item of intervals) groups.get(item.habitId)?.intervals.push(item);
+  for (const item of reminders) groups.get(item.habitId)?.reminders.push(item);
+  const countOrphans = (list: { habitId: string }[]) =>
+    sumBy(list, ({ habitId }) => (groups.has(habitId) ? 0 : 1));
 
   const sourceHabits: SourceHabit[] = [];
   for (const group of groups.values()) {
-    const references =
-      group.completions.length > 0 ? group.completions : file.completions.slice(-1);
-    const toDate = (instant: number) => toDateNear(instant, references, context.timeZone);
+    const offsetSources = group.completions.length > 0 ? group.completions : completions.slice(-1);
+    const toDate = (instant: number) => toDateNear(instant, offsetSources, context.timeZone);
     sourceHabits.push(await readHabit(group.habit, group, toDate, context));
     await context.yieldToUi();
   }
   return {
     ...(await convertHabits('habitKit', sourceHabits, context)),
     adjustments: listCountedAdjustments({
-      orphansOmitted: orphanCount,
+      orphansOmitted: sumBy([completions, intervals, reminders], countOrphans),
       duplicatesReplaced: file.habits.length - habits.length,
     }),
   };
