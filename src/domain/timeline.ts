@@ -75,8 +75,8 @@ function judgeDay(facts: number, mode: HabitMode, isOwnPeriod: boolean): number 
   const { Rescued, Skipped, Paused, Met, Excluded, PeriodMet, PeriodMissed } = DayFlag;
   const hasFact = (flag: number) => (facts & flag) !== 0;
   const isMet = mode === 'build' ? hasFact(Met) || hasFact(Rescued) : !hasFact(Met);
-  const isExcused = hasFact(Skipped) || (hasFact(Paused) && !(mode === 'build' && isMet));
-  const flags = (facts & ~Met) | (isMet ? Met : 0) | (isExcused ? Excluded : 0);
+  const isExcluded = hasFact(Skipped) || (hasFact(Paused) && !(mode === 'build' && isMet));
+  const flags = (facts & ~Met) | (isMet ? Met : 0) | (isExcluded ? Excluded : 0);
   if (!isOwnPeriod || !isDueDay(flags)) return flags;
   return flags | (isMet ? PeriodMet : PeriodMissed);
 }
