@@ -7,6 +7,7 @@ export const statistics = {
     points_one: '{{count}} point',
     points_other: '{{count}} points',
     steady: 'Steady',
+    unknown: 'No trend yet',
     up: 'Up {{points}} on the 30 days before',
     down: 'Down {{points}} on the 30 days before',
     flat: 'About the same as the 30 days before',
@@ -23,6 +24,7 @@ export const statistics = {
     notDue: 'not due',
   },
   totals: {
+    title: 'All time',
     daysMet: 'Days met',
     cleanDays: 'Clean days',
     time: 'Total time',

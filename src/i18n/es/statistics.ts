@@ -10,6 +10,7 @@ export const statistics: Translated<typeof english> = {
     points_one: '{{count}} punto',
     points_other: '{{count}} puntos',
     steady: 'Estable',
+    unknown: 'Aún sin tendencia',
     up: 'Sube {{points}} respecto a los 30 días anteriores',
     down: 'Baja {{points}} respecto a los 30 días anteriores',
     flat: 'Casi igual que en los 30 días anteriores',
@@ -26,6 +27,7 @@ export const statistics: Translated<typeof english> = {
     notDue: 'no toca',
   },
   totals: {
+    title: 'Desde el principio',
     daysMet: 'Días cumplidos',
     cleanDays: 'Días limpios',
     time: 'Tiempo total',

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getRate, type Trend } from '../../../domain/statistics';
 import type { HabitSummary } from '../../../domain/summary';
 import { describeRate, TREND_ARROWS } from '../../../i18n/historyText';
+import type { Localization } from '../../../i18n/localization';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { Card } from '../../../shared/components/Card';
 import { Text } from '../../../shared/components/Text';
@@ -11,20 +12,27 @@ import { createThemedStyles } from '../../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { TrendChart } from './TrendChart';
 
+function describeTrend({ t }: Localization, { direction, points }: Trend) {
+  if (points === null) {
+    const text = t('statistics.trend.unknown');
+    return { text, spokenText: text };
+  }
+  const pointsText = t('statistics.trend.points', { count: Math.round(Math.abs(points)) });
+  return {
+    text: direction === 'flat' ? t('statistics.trend.steady') : pointsText,
+    spokenText: t(`statistics.trend.${direction}`, { points: pointsText }),
+  };
+}
+
 /** A falling rate is grey, never red. */
-function TrendBadge({ direction, points }: Trend) {
+function TrendBadge({ trend }: { trend: Trend }) {
   const styles = useStyles();
-  const { t } = useLocalization();
-  const pointsText = t('statistics.trend.points', { count: Math.round(Math.abs(points ?? 0)) });
-  const isUp = direction === 'up';
+  const { text, spokenText } = describeTrend(useLocalization(), trend);
+  const isUp = trend.direction === 'up';
   return (
-    <View
-      accessible
-      aria-label={t(`statistics.trend.${direction}`, { points: pointsText })}
-      style={[styles.badge, isUp && styles.risingBadge]}
-    >
+    <View accessible aria-label={spokenText} style={[styles.badge, isUp && styles.risingBadge]}>
       <Text variant="action" tone={isUp ? 'accentText' : 'secondaryText'}>
-        {TREND_ARROWS[direction]} {direction === 'flat' ? t('statistics.trend.steady') : pointsText}
+        {TREND_ARROWS[trend.direction]} {text}
       </Text>
     </View>
   );
@@ -43,7 +51,7 @@ export function RateCard({ summary }: { summary: HabitSummary }): ReactElement {
       </Text>
       <View style={styles.row}>
         <Text variant="display">{describeRate(localization, getRate(statistics))}</Text>
-        <TrendBadge {...statistics.trend} />
+        <TrendBadge trend={statistics.trend} />
       </View>
       <Text variant="caption" tone="secondaryText">
         {t('statistics.dueDays', { metDayCount, count: dueDayCount })}

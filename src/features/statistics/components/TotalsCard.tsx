@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MINUTES_PER_HOUR } from '../../../domain/calendar';
 import type { Habit } from '../../../domain/records';
@@ -9,6 +10,8 @@ import type { Localization } from '../../../i18n/localization';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { Card } from '../../../shared/components/Card';
 import { Metrics } from '../../../shared/components/Metrics';
+import { Text } from '../../../shared/components/Text';
+import { SPACING } from '../../../theme/tokens';
 
 /** A shorter total is shown in minutes, where whole hours would hide too much of it. */
 const MIN_TOTAL_HOURS = 10;
@@ -31,7 +34,6 @@ function describeValueTotal({ t, formatNumber }: Localization, habit: Habit, tot
   };
 }
 
-/** Totals of the whole history. */
 export function TotalsCard({ summary }: { summary: HabitSummary }): ReactElement {
   const { habit, timeline, streaks } = summary;
   const localization = useLocalization();
@@ -53,8 +55,15 @@ export function TotalsCard({ summary }: { summary: HabitSummary }): ReactElement
   };
   const buildItems = [metDays, habit.goalType === 'once' ? bestStreak : valueTotal, rescues];
   return (
-    <Card>
+    <Card style={styles.card}>
+      <Text role="heading" variant="title">
+        {t('statistics.totals.title')}
+      </Text>
       <Metrics items={isQuit ? [metDays, valueTotal, bestStreak] : buildItems} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+});

@@ -15,8 +15,8 @@ import { TYPOGRAPHY } from '../../../theme/tokens';
 const HEIGHT = 170;
 /** The chart leaves this much blank space at its right edge, which the card's padding absorbs. */
 const RIGHT_MARGIN = 12;
-/** The axis starts at the highest of these under the whole line, so noise never looks like a trend. */
-const AXIS_MINIMUMS = [0.4, 0];
+/** The y axis starts here, or at 0 if any rate is lower. A fitted axis would magnify noise. */
+const DEFAULT_AXIS_MINIMUM = 0.4;
 
 /** The 30-day rate that ends on each of the last 90 days. */
 export function TrendChart({ timeline }: { timeline: Timeline }): ReactElement {
@@ -25,9 +25,10 @@ export function TrendChart({ timeline }: { timeline: Timeline }): ReactElement {
   const colours = useColours();
   const { base } = useHabitPalette(timeline.habit.colour);
   const width = useContentWidth() - CARD_HORIZONTAL_INSET + RIGHT_MARGIN;
+  // The chart's data type needs an index signature, which the `TrendPoint` interface lacks.
   const points = computeTrendLine(timeline).map(({ day, rate }) => ({ day, rate }));
   const rates = points.map(({ rate }) => rate).filter(isNotNil);
-  const axisMinimum = AXIS_MINIMUMS.find((minimum) => rates.every((rate) => rate >= minimum)) ?? 0;
+  const axisMinimum = rates.some((rate) => rate < DEFAULT_AXIS_MINIMUM) ? 0 : DEFAULT_AXIS_MINIMUM;
 
   function formatMonthLabel(day: number) {
     return toDateParts(day).dayOfMonth === 1 ? formatDay(day, 'month') : '';

@@ -13,10 +13,11 @@ import { Card } from '../../../shared/components/Card';
 import { Text } from '../../../shared/components/Text';
 import { useAppStore } from '../../../store/AppContext';
 import { useHabitPalette } from '../../../theme/ThemeProvider';
-import { FIXED_SIZE_FONT_SCALE, RADIUS, SPACING } from '../../../theme/tokens';
+import { FIXED_SIZE_FONT_SCALE, SPACING } from '../../../theme/tokens';
 
 const MAX_BAR_HEIGHT = 88;
 const MIN_BAR_HEIGHT = 4;
+const BAR_RADIUS = 8;
 
 function describeWeekdays({ t, formatWeekday }: Localization, { habit, statistics }: HabitSummary) {
   if (isPerWeek(habit))
@@ -102,5 +103,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACING.xs,
   },
   column: { flex: 1, alignItems: 'center', gap: SPACING.xs },
-  bar: { width: '80%', borderRadius: (2 * RADIUS.chip) / 3 },
+  bar: { width: '80%', borderRadius: BAR_RADIUS },
 });
