@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { toDayIndex } from '../../../src/domain/calendar';
+import { toDayIndex, toLocalDate } from '../../../src/domain/calendar';
 import { findHabitId, navigateTo } from '../../browser/appDriver';
 import type { Scene } from '../scene';
 import { OPEN_PAUSE, pressButton, updateHabits } from '../sceneSteps';
@@ -27,10 +27,21 @@ function openOverview(page: Page): Promise<void> {
   return navigateTo(page, 'Tabs', { screen: 'Overview' });
 }
 
+async function openOverviewDay(page: Page, day: number) {
+  await openOverview(page);
+  await navigateTo(page, 'OverviewDay', { day });
+  await page.waitForTimeout(SHEET_ANIMATION_MILLISECONDS);
+}
+
 /** Pauses "Meditate" from three days ago, until it is resumed. */
 async function pauseHabit(page: Page, isArchived: boolean) {
   await updateHabits(page, 'Meditate', { archived: isArchived, pauses: [OPEN_PAUSE] });
   await openHabit(page, 'Meditate');
+}
+
+async function openNewHabitStatistics(page: Page, ageDayCount: number) {
+  await updateHabits(page, 'No smoking', { startDate: toLocalDate(TODAY - ageDayCount) });
+  await openHabit(page, 'No smoking', 'Statistics');
 }
 
 const SEEDED_SCENES: Record<string, NonNullable<Scene['open']>> = {
@@ -73,18 +84,23 @@ const SEEDED_SCENES: Record<string, NonNullable<Scene['open']>> = {
   'statistics-daily': (page) => openHabit(page, 'Read', 'Statistics'),
   'statistics-per-week': (page) => openHabit(page, 'Morning run', 'Statistics'),
   'statistics-quit': (page) => openHabit(page, 'No smoking', 'Statistics'),
-  async 'statistics-not-enough-data'(page) {
-    await openHabit(page, 'No smoking', 'Statistics');
-    await page.evaluate(() => {
-      yeartileDev.standIns.clock.setLocalTime('2026-04-14T09:41');
-      yeartileDev.services.calendar.readToday();
+  'statistics-not-enough-data': (page) => openNewHabitStatistics(page, 6),
+  'statistics-no-trend': (page) => openNewHabitStatistics(page, 20),
+  async 'statistics-nothing-due'(page) {
+    await updateHabits(page, 'No smoking', {
+      pauses: [{ ...OPEN_PAUSE, startDate: '2026-09-01' }],
     });
+    await openHabit(page, 'No smoking', 'Statistics');
   },
   'overview-year': openOverview,
-  async 'overview-day'(page) {
+  async 'overview-habits'(page) {
+    await updateHabits(page, 'Meditate', { archived: true, pauses: [OPEN_PAUSE] });
     await openOverview(page);
-    await navigateTo(page, 'OverviewDay', { day: TODAY - 1 });
+    await page.getByTestId('minimap').hover();
+    await page.mouse.wheel(0, 2000);
   },
+  'overview-day': (page) => openOverviewDay(page, TODAY - 1),
+  'overview-day-before-start': (page) => openOverviewDay(page, toDayIndex('2025-06-01')),
 };
 
 export const scenes: Scene[] = [

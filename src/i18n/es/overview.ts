@@ -3,8 +3,8 @@ import type { Translated } from '../translationTypes';
 
 export const overview: Translated<typeof english> = {
   allHabits: 'Todos los hábitos',
-  goalsMet: 'Cumplido',
-  completeDays: 'Días plenos',
+  goalsMet: 'Cumplimiento',
+  completeDays: 'Días completos',
   squares: 'Casillas',
   habits: 'Hábitos',
   empty: {

@@ -29,11 +29,23 @@ test('shades each day by the share of due habits that were met', async () => {
   expect(countDrawnSquares(Square.Level2)).toBe(1);
 });
 
-test('shows the combined rate and the rate of each habit', async () => {
+test('shows the combined rate', async () => {
   await openOverview();
 
   expect(screen.getByLabelText('Goals met: 80%')).toBeOnTheScreen();
+});
+
+test('shows the rate of each habit', async () => {
+  await openOverview();
+
   expect(screen.getByRole('button', { name: 'Stretch, 50%' })).toBeOnTheScreen();
+});
+
+test('lists an archived habit that was due in the selected year', async () => {
+  const pauses = [{ startDate: '2027-01-13', endDate: null }];
+  await openOverview({ ...records, habits: [meditate, { ...stretch, archived: true, pauses }] });
+
+  expect(screen.getByRole('button', { name: 'Stretch, Archived, 100%' })).toBeOnTheScreen();
 });
 
 test('a pressed day lists only the habits that had started', async () => {

@@ -30,24 +30,29 @@ export const HabitYearCard = memo(function HabitYearCard(props: HabitYearCardPro
   const { base } = useHabitPalette(habit.colour);
   const width = useContentWidth() - CARD_HORIZONTAL_INSET;
   const rateText = describeRate(localization, getRate(tallyPeriods(timeline, range)));
-  const caption = habit.archived
-    ? `${localization.t('habitDetail.archived.title')} · ${rateText}`
-    : rateText;
+  const archivedText = habit.archived && localization.t('habitDetail.archived.title');
 
   return (
     <Touchable
-      aria-label={`${habit.name}, ${caption}`}
+      aria-label={[habit.name, archivedText, rateText].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('HabitDetail', { habitId: habit.id })}
       style={styles.touchable}
     >
       <Card style={styles.card}>
         <View style={styles.heading}>
           <Icon name={getHabitIcon(habit)} size={20} colour={base} />
-          <Text variant="title" numberOfLines={2} style={styles.name}>
-            {habit.name}
-          </Text>
+          <View style={styles.name}>
+            <Text variant="title" numberOfLines={2}>
+              {habit.name}
+            </Text>
+            {archivedText && (
+              <Text variant="caption" tone="secondaryText">
+                {archivedText}
+              </Text>
+            )}
+          </View>
           <Text variant="caption" tone="secondaryText" isTabular>
-            {caption}
+            {rateText}
           </Text>
         </View>
         <YearGrid
