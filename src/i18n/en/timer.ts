@@ -21,6 +21,9 @@ export const timer = {
   },
   review: {
     minutes: 'Minutes to add',
+    unit_one: 'minute',
+    unit_other: 'minutes',
+    total: 'New total: {{total}}',
     add_one: 'Add {{count, number}} minute',
     add_other: 'Add {{count, number}} minutes',
     addUnknown: 'Add minutes',

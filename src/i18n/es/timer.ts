@@ -2,12 +2,12 @@ import type { timer as english } from '../en/timer';
 import type { Translated } from '../translationTypes';
 
 export const timer: Translated<typeof english> = {
-  ready: 'Listo',
+  ready: 'Preparado',
   running: 'En marcha',
   paused: 'En pausa',
   start: 'Empezar',
   pause: 'Pausar',
-  resume: 'Seguir',
+  resume: 'Reanudar',
   finish: 'Terminar',
   backgroundHint: 'El cronómetro sigue aunque salgas de la app.',
   countsForToday: 'Cuenta para hoy',
@@ -24,6 +24,9 @@ export const timer: Translated<typeof english> = {
   },
   review: {
     minutes: 'Minutos que añadir',
+    unit_one: 'minuto',
+    unit_other: 'minutos',
+    total: 'Nuevo total: {{total}}',
     add_one: 'Añadir {{count, number}} minuto',
     add_other: 'Añadir {{count, number}} minutos',
     addUnknown: 'Añadir minutos',

@@ -28,6 +28,14 @@ describe('the value', () => {
     expect(await readEntry()).toMatchObject({ value: 17 });
   });
 
+  test('a screen reader is given the stepped value with its goal', async () => {
+    const { pressButton } = await openDaySheet();
+
+    await pressButton('Increase');
+
+    expect(screen.getByLabelText('5 of 30 minutes')).toHaveProp('aria-live', 'polite');
+  });
+
   test.each(['100000', '-1', '1.5', '1e3', 'ten'])('%s is refused with an error', async (text) => {
     const { pressButton, readEntry } = await openDaySheet();
     fireEvent.changeText(getValueField(), text);
@@ -194,12 +202,21 @@ describe('typed text', () => {
     expect(getNoteField()).toHaveDisplayValue('On the train');
   });
 
+  test('is reported when saving fails as the sheet closes', async () => {
+    const { setReadOnly, swipeSheetAway } = await openDaySheet();
+    fireEvent.changeText(getNoteField(), 'On the train');
+    setReadOnly(true);
+
+    await swipeSheetAway();
+
+    expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
+  });
+
   test('can be saved later when saving fails as the sheet closes', async () => {
     const app = await openDaySheet();
     fireEvent.changeText(getNoteField(), 'On the train');
     app.setReadOnly(true);
     await app.swipeSheetAway();
-    expect(screen.getByText(/couldn't be saved/)).toBeOnTheScreen();
     app.setReadOnly(false);
 
     await app.showSheet();
@@ -210,35 +227,58 @@ describe('typed text', () => {
 });
 
 describe('the note', () => {
-  test('when untouched, follows a note that synced meanwhile and does not overwrite it', async () => {
+  async function openSheetThenSyncNote(text: string) {
     const app = await openDaySheet({ notes: [buildNote(read, YESTERDAY, 'Old')] });
-
-    await act(() =>
-      app.services.records.execute(saveNote(read.id, toDayIndex(YESTERDAY), 'Synced')),
-    );
+    await act(() => app.services.records.execute(saveNote(read.id, toDayIndex(YESTERDAY), text)));
     await advanceTime();
-    expect(getNoteField()).toHaveDisplayValue('Synced');
-    await app.pressButton('Done');
+    return app;
+  }
 
-    expect(await app.readNotes()).toEqual({ [YESTERDAY]: 'Synced' });
+  test('when unedited, shows a note that syncs while the sheet is open', async () => {
+    await openSheetThenSyncNote('Synced');
+
+    expect(getNoteField()).toHaveDisplayValue('Synced');
+  });
+
+  test('when unedited, does not overwrite a note that syncs while the sheet is open', async () => {
+    const { pressButton, readNotes } = await openSheetThenSyncNote('Synced');
+
+    await pressButton('Done');
+
+    expect(await readNotes()).toEqual({ [YESTERDAY]: 'Synced' });
+  });
+
+  test('counts an emoji as one character', async () => {
+    await openDaySheet();
+
+    fireEvent.changeText(getNoteField(), '📚');
+
+    expect(screen.getByText('1/1,000')).toBeOnTheScreen();
   });
 
   test('holds 1,000 code points', async () => {
     const { pressButton, readNotes } = await openDaySheet();
     fireEvent.changeText(getNoteField(), '📚'.repeat(1000));
-    expect(screen.getByText('1,000/1,000')).toBeOnTheScreen();
 
     await pressButton('Done');
 
     expect(await readNotes()).toEqual({ [YESTERDAY]: '📚'.repeat(1000) });
   });
 
-  test('when too long, is reported on closing and kept whole for shortening', async () => {
+  test('when too long, is reported on closing', async () => {
+    const { swipeSheetAway } = await openDaySheet();
+    fireEvent.changeText(getNoteField(), 'a'.repeat(1001));
+
+    await swipeSheetAway();
+
+    expect(screen.getByText(/^Not saved\. A note can have up to 1,000/)).toBeOnTheScreen();
+  });
+
+  test('when too long, is restored untruncated on reopening', async () => {
     const { swipeSheetAway, showSheet } = await openDaySheet();
     fireEvent.changeText(getNoteField(), 'a'.repeat(1001));
 
     await swipeSheetAway();
-    expect(screen.getByText(/^Not saved\. A note can have up to 1,000/)).toBeOnTheScreen();
     await showSheet();
 
     expect(getNoteField()).toHaveDisplayValue('a'.repeat(1001));

@@ -1,8 +1,8 @@
-import type { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
-import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { TextInput } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { DayIndex } from '../../../domain/calendar';
@@ -23,7 +23,7 @@ import { DoneToggle } from './DoneToggle';
 import { NoteField } from './NoteField';
 import { ValueStepper } from './ValueStepper';
 
-/** In a lower window, the value controls and the note do not both fit above the keyboard. */
+/** Below this window height, the value controls and the note do not both fit above the keyboard. */
 const MIN_FULL_LAYOUT_HEIGHT = 820;
 
 interface DayEditorProps {
@@ -45,12 +45,12 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
 
   const [isNoteFocused, setIsNoteFocused] = useState(false);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isLowWindow = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
-  const showsOnlyNote = isNoteFocused && isKeyboardVisible && isLowWindow;
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const showsOnlyNote = isNoteFocused && isKeyboardVisible && isShortWindow;
   const { goalType } = progress.goal;
   const hasTimerButton = goalType === 'minutes' && day === timeline.today && !habit.archived;
 
-  const valueInputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
+  const valueInputRef = useRef<TextInput>(null);
   useEffect(() => {
     if (focusValue && goalType !== 'once') valueInputRef.current?.focus();
   }, [focusValue, goalType]);
@@ -90,7 +90,7 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
         isLoaded={notes.data !== undefined}
         onFocusChange={setIsNoteFocused}
       />
-      {/* One row, so that the sheet keeps its height and its arrows stay put from day to day. */}
+      {/* One row, so that the sheet has the same height with and without the timer button. */}
       <View style={styles.buttons}>
         {hasTimerButton && (
           <TimerButton habitId={habit.id} onBeforeOpen={saveAndClose} style={styles.timerButton} />

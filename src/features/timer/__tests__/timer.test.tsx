@@ -27,14 +27,19 @@ async function runTimer(elapsedMinutes: number, localTime?: string) {
   return { ...app, pressButton, loadEntries };
 }
 
-test("shows the elapsed time and the day's total", async () => {
+test('shows the elapsed time', async () => {
   await runTimer(12);
 
   expect(screen.getByText('12:00')).toBeOnTheScreen();
+});
+
+test("shows the sum of the day's recorded and timed minutes", async () => {
+  await runTimer(12);
+
   expect(screen.getByText('22 of 30 min')).toBeOnTheScreen();
 });
 
-test('a paused timer stands still', async () => {
+test('a paused timer does not advance', async () => {
   const { pressButton } = await runTimer(12);
 
   await pressButton('Pause');
@@ -52,6 +57,25 @@ test('the corrected minutes are added to the day', async () => {
 
   expect(await loadEntries()).toMatchObject([{ date: TODAY, value: 25 }]);
   expect(screen.getByText('Read: 15 minutes added')).toBeOnTheScreen();
+});
+
+test("the review shows the day's total with the corrected minutes", async () => {
+  const { pressButton } = await runTimer(12);
+  await pressButton('Finish');
+
+  await pressButton('Increase');
+
+  expect(screen.getByText('New total: 23 of 30 min')).toBeOnTheScreen();
+});
+
+test('Decrease takes minutes above the maximum to the maximum', async () => {
+  const { user, pressButton } = await runTimer(12);
+  await pressButton('Finish');
+  await user.paste(screen.getByLabelText('Minutes to add'), '2000');
+
+  await pressButton('Decrease');
+
+  expect(screen.getByLabelText('Minutes to add')).toHaveDisplayValue('1440');
 });
 
 test('a timer that passed midnight names the day that receives its minutes', async () => {
@@ -105,7 +129,7 @@ test.each([
   expect(store.getState().timers).toHaveLength(expectedCount);
 });
 
-test('says so when the habit is deleted meanwhile', async () => {
+test('shows a message when the habit is deleted while the timer runs', async () => {
   const { services } = await runTimer(12);
 
   await act(() => services.records.execute(deleteHabit(read.id)));

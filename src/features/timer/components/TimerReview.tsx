@@ -3,35 +3,34 @@ import { clamp } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { DayProgress } from '../../../domain/dayProgress';
 import { type Habit, MAX_TARGETS } from '../../../domain/records';
 import { getSuggestedMinutes, type Timer, timerMinutesSchema } from '../../../domain/timer';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { describeTimerDay } from '../../../i18n/timerText';
+import { AmountStepper } from '../../../shared/components/AmountStepper';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
-import { IconButton } from '../../../shared/components/IconButton';
 import { Notice } from '../../../shared/components/Notice';
 import { Text } from '../../../shared/components/Text';
-import { FieldError, TextField } from '../../../shared/components/TextField';
 import { useAppStore, useServices } from '../../../store/AppContext';
-import { useColours } from '../../../theme/ThemeProvider';
-import { FONTS, SPACING, TYPOGRAPHY } from '../../../theme/tokens';
-
-const STEP_BUTTON_SIZE = 56;
+import { SPACING } from '../../../theme/tokens';
 
 interface TimerReviewProps {
   habit: Habit;
   /** A paused timer. */
   timer: Timer;
+  /** The day that receives the timer's minutes. */
+  progress: DayProgress;
   onCancel(): void;
 }
 
-/** Shows the timed minutes for correction. It sits at the top, clear of the keyboard. */
-export function TimerReview({ habit, timer, onCancel }: TimerReviewProps): ReactElement {
+/** Shows the timed minutes for correction. It is top-aligned, above the keyboard. */
+export function TimerReview(props: TimerReviewProps): ReactElement {
+  const { habit, timer, progress, onCancel } = props;
   const localization = useLocalization();
   const { t } = localization;
   const navigation = useNavigation();
-  const { subtleFill } = useColours();
   const today = useAppStore((state) => state.today);
   const finishTimer = useAppStore((state) => state.finishTimer);
   const showMessage = useAppStore((state) => state.showMessage);
@@ -40,9 +39,14 @@ export function TimerReview({ habit, timer, onCancel }: TimerReviewProps): React
   const [status, setStatus] = useState<'editing' | 'rejected' | 'saving'>('editing');
   const minutes = timerMinutesSchema.safeParse(Number(minutesText)).data;
   const hasError = status === 'rejected' && minutes === undefined;
+  const totalText = t(`timer.progress.${habit.mode}`, {
+    minutes: progress.value + (minutes ?? 0),
+    target: progress.goal.target,
+  });
 
   function stepMinutes(step: number) {
-    setMinutesText(String(clamp((minutes ?? 0) + step, 1, MAX_TARGETS.minutes)));
+    const typedMinutes = Math.round(Number(minutesText)) || 0;
+    setMinutesText(String(clamp(typedMinutes + step, 1, MAX_TARGETS.minutes)));
   }
 
   async function handleSave() {
@@ -53,46 +57,30 @@ export function TimerReview({ habit, timer, onCancel }: TimerReviewProps): React
     navigation.goBack();
   }
 
-  const stepButtonProps = { size: STEP_BUTTON_SIZE, backgroundColour: subtleFill };
   return (
     <>
       <Card style={styles.card}>
         <View>
-          <Text role="heading" variant="header">
+          <Text role="heading" variant="header" isCentred>
             {t('timer.review.minutes')}
           </Text>
-          <Text variant="caption" tone="secondaryText">
+          <Text variant="caption" tone="secondaryText" isCentred>
             {describeTimerDay(localization, timer, today)}
           </Text>
         </View>
-        <View style={styles.stepper}>
-          <IconButton
-            {...stepButtonProps}
-            icon="minus"
-            label={t('common.decrease')}
-            onPress={() => stepMinutes(-1)}
-          />
-          <View style={styles.field}>
-            <TextField
-              label={t('timer.review.minutes')}
-              value={minutesText}
-              onChangeText={setMinutesText}
-              inputMode="numeric"
-              maxLength={String(MAX_TARGETS.minutes).length}
-              selectTextOnFocus
-              style={styles.input}
-            />
-          </View>
-          <IconButton
-            {...stepButtonProps}
-            icon="plus"
-            label={t('common.increase')}
-            onPress={() => stepMinutes(1)}
-          />
-        </View>
-        {hasError && (
-          <FieldError message={t('timer.review.invalid', { max: MAX_TARGETS.minutes })} />
-        )}
+        <AmountStepper
+          label={t('timer.review.minutes')}
+          text={minutesText}
+          caption={t('timer.review.unit', { count: minutes ?? 0 })}
+          error={hasError ? t('timer.review.invalid', { max: MAX_TARGETS.minutes }) : undefined}
+          colour={habit.colour}
+          canDecrease={Number(minutesText) > 1}
+          onChangeText={setMinutesText}
+          onStep={stepMinutes}
+        />
+        <Text variant="label" isCentred isTabular>
+          {t('timer.review.total', { total: totalText })}
+        </Text>
         <Button
           label={minutes ? t('timer.review.add', { count: minutes }) : t('timer.review.addUnknown')}
           colour={habit.colour}
@@ -114,13 +102,4 @@ export function TimerReview({ habit, timer, onCancel }: TimerReviewProps): React
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  field: { flex: 1 },
-  input: {
-    minHeight: STEP_BUTTON_SIZE,
-    paddingVertical: SPACING.xs,
-    fontFamily: FONTS.semibold,
-    fontSize: TYPOGRAPHY.headline.fontSize,
-    textAlign: 'center',
-  },
 });

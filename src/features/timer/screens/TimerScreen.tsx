@@ -28,6 +28,7 @@ function HabitTimer({ summary: { habit, timeline } }: { summary: HabitSummary })
   if (isReviewing && timer === undefined) setIsReviewing(false);
 
   const day = timer ? toDayIndex(timer.date) : timeline.today;
+  const progress = getDayProgress(timeline, day);
   const header = (
     <ScreenHeader
       title={habit.name}
@@ -50,7 +51,12 @@ function HabitTimer({ summary: { habit, timeline } }: { summary: HabitSummary })
   if (timer && isReviewing) {
     return (
       <Screen header={header}>
-        <TimerReview habit={habit} timer={timer} onCancel={() => setIsReviewing(false)} />
+        <TimerReview
+          habit={habit}
+          timer={timer}
+          progress={progress}
+          onCancel={() => setIsReviewing(false)}
+        />
       </Screen>
     );
   }
@@ -60,7 +66,7 @@ function HabitTimer({ summary: { habit, timeline } }: { summary: HabitSummary })
       footer={<TimerControls habit={habit} timer={timer} onReview={() => setIsReviewing(true)} />}
     >
       <View style={styles.content}>
-        <TimerDial habit={habit} timer={timer} progress={getDayProgress(timeline, day)} />
+        <TimerDial habit={habit} timer={timer} progress={progress} />
         <Text variant="caption" tone="secondaryText" isCentred>
           {timer && day !== timeline.today
             ? describeTimerDay(localization, timer, timeline.today)
