@@ -22,7 +22,7 @@ export function HabitChoiceList(props: HabitChoiceListProps): ReactElement {
   const scheme = useColourScheme();
   const isSingleChoice = limit === 1;
 
-  /** Beyond `limit`, the earliest choice gives way. */
+  /** A selection beyond `limit` drops the earliest selected id. */
   function toggleHabit(habitId: string) {
     const otherIds = selectedIds.filter((id) => id !== habitId);
     const isCleared = !isSingleChoice && selectedIds.includes(habitId);

@@ -13,13 +13,14 @@ import { Text } from '../shared/components/Text';
 import { HabitChoiceList } from './HabitChoiceList';
 import { MAX_LIST_HABIT_COUNT } from './widgetKinds';
 
-interface Props extends Pick<WidgetConfigurationScreenProps, 'setResult'> {
+interface ConfigurationScreenProps extends Pick<WidgetConfigurationScreenProps, 'setResult'> {
   widgetInfo: Pick<WidgetConfigurationScreenProps['widgetInfo'], 'widgetId' | 'widgetName'>;
   widgets: Pick<WidgetsService, 'state' | 'refresh' | 'selectHabits'>;
 }
 
 /** Android opens this screen, outside the app's navigation, when a widget is placed or edited. */
-export function WidgetConfigurationScreen({ widgetInfo, setResult, widgets }: Props): ReactElement {
+export function WidgetConfigurationScreen(props: ConfigurationScreenProps): ReactElement {
+  const { widgetInfo, setResult, widgets } = props;
   const { widgetId, widgetName } = widgetInfo;
   const { t } = useLocalization();
   const update = useSyncExternalStore(widgets.state.subscribe, widgets.state.getState);

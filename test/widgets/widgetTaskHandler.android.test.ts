@@ -46,7 +46,7 @@ describe('drawing', () => {
     });
   });
 
-  it('says so when the chosen habit is deleted', async () => {
+  it('shows a message when the chosen habit is deleted', async () => {
     const widget = await placeWidget('HabitWidget', WATER);
     await widget.addHabit();
     await widget.widgets.selectHabits(widget.widgetId, [widget.habitId]);
@@ -55,7 +55,7 @@ describe('drawing', () => {
     expect(widget.getTexts()).toEqual(['This habit is no longer here']);
   });
 
-  it('forgets the choice of a removed widget', async () => {
+  it('deletes the selection of a removed widget', async () => {
     const widget = await placeWidget('HabitWidget', WATER);
     await widget.widgets.selectHabits(widget.widgetId, [widget.habitId]);
     await widget.sendAction('WIDGET_DELETED');

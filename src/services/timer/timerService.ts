@@ -46,7 +46,7 @@ interface TimerDependencies {
 const STORAGE_KEY = 'timers';
 const timerListSchema = z.array(timerSchema);
 
-/** One transaction changes the entry and the timer, so a kill cannot add the minutes twice. */
+/** One transaction changes the entry and the timer, so a killed process cannot add the minutes twice. */
 function finishTimer(habitId: string, minutes: number): Command {
   return async (transaction) => {
     const { keyValues } = transaction.repositories;
@@ -101,7 +101,7 @@ export function createTimerService(dependencies: TimerDependencies): TimerServic
     await storedTimers.load();
   }
 
-  // A user changes the clock outside the app, so each departure and return is a checkpoint.
+  /** Runs on each lifecycle change, since the device clock is set while the app is in the background. */
   function checkpointTimers() {
     if (!storedTimers.state.getState().some(isTimerRunning)) return;
     const now = clock.getNow();
@@ -110,7 +110,7 @@ export function createTimerService(dependencies: TimerDependencies): TimerServic
       .catch(reportError);
   }
 
-  /** A deleted habit's timer waits, paused, for a restore. A purged habit's timer is removed. */
+  /** Pauses the timer of a deleted habit, which can be restored, and removes that of a purged one. */
   function handleRecordChanges({ saved, removedHabitIds }: RecordChanges) {
     for (const { habitId } of storedTimers.state.getState()) {
       const savedHabit = saved.habits.find((habit) => habit.id === habitId);

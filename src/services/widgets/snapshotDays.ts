@@ -23,7 +23,7 @@ interface SnapshotDaysOptions {
   isRescueAccepted: boolean;
 }
 
-function getDayStatus(flags: number, dueStatus: DayStatusCode): DayStatusCode {
+function getDayStatusCode(flags: number, dueStatus: DayStatusCode): DayStatusCode {
   if (isDueDay(flags)) return dueStatus;
   if (flags & DayFlag.Skipped) return DayStatus.Skipped;
   return flags & DayFlag.Paused ? DayStatus.Paused : DayStatus.Rest;
@@ -68,7 +68,7 @@ export function buildSnapshotDays(
       const flags = timeline.dayFlags[index] ?? 0;
       values.push(timeline.values[index] ?? 0);
       targets.push(span.goal.target);
-      statuses.push(getDayStatus(flags, day < timeline.startDay ? DayStatus.Rest : dueStatus));
+      statuses.push(getDayStatusCode(flags, day < timeline.startDay ? DayStatus.Rest : dueStatus));
     }
   }
 

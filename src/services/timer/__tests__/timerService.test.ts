@@ -117,7 +117,7 @@ test('minutes are not added to a goal that became a count', async () => {
   await expect(device.services.timer.finish(read.id, 15)).rejects.toThrow('is not minutes');
 });
 
-test("a deleted habit's timer waits, paused, for a restore", async () => {
+test("a habit's timer is paused from its deletion on", async () => {
   device.clock.advance(12 * MINUTE);
   await device.services.records.execute(deleteHabit(read.id));
   device.clock.advance(600 * MINUTE);

@@ -27,7 +27,7 @@ describe('with the app closed past midnight', () => {
   const habit = buildHabit();
   const snapshot = buildSnapshot([habit], { entries: [buildEntry(habit, TODAY)] });
 
-  it("yesterday's tick is gone", () => {
+  it("yesterday's check-in no longer meets the day", () => {
     expect(getFirstHabitDay(snapshot, [], TOMORROW)).toMatchObject({ value: 0, isMet: false });
   });
 
@@ -131,11 +131,11 @@ describe('selectHabitDays', () => {
     expect(selectNames(dueHabits, [buildHabit().id])).toBe('habitUnavailable');
   });
 
-  it('says when nothing is due', () => {
+  it('returns nothingDue when no habit is due', () => {
     expect(selectNames([restingHabit], [])).toBe('nothingDue');
   });
 
-  it('says when there are no habits', () => {
+  it('returns noHabits when no habit exists', () => {
     expect(selectNames([], [])).toBe('noHabits');
   });
 });

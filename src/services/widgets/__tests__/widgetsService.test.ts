@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createFakeWidgetBridge } from '../../../../dev/widgets/fakeWidgetBridge';
 import { TODAY } from '../../../../test/support/builders';
 import { buildCheckIn, getFirstHabitDay, WATER } from '../../../../test/widgets/snapshotBuilders';
@@ -127,11 +129,11 @@ describe('after a kill between the commit and the deletion of the file', () => {
   });
 });
 
-describe('a bad file', () => {
+describe('a check-in file', () => {
   it.each([
     ['truncated JSON', '{"id":'],
     ['JSON null', 'null'],
-    ['an invalid date', JSON.stringify(buildCheckIn(buildCheckIn('').id, { date: '2027-02-30' }))],
+    ['an invalid date', JSON.stringify(buildCheckIn(randomUUID(), { date: '2027-02-30' }))],
   ])('with %s is reported and deleted, and blocks no other', async (_, text) => {
     const device = await createDeviceWithWater();
     device.widgetBridge.files.set('corrupt.json', text);
@@ -151,7 +153,7 @@ describe('a bad file', () => {
     expect(await device.readValue(device.habitId)).toBe(1);
   });
 
-  it('that the extension is still writing is left alone', async () => {
+  it('that the extension is still writing is not deleted', async () => {
     const device = await createDeviceWithWater();
     device.widgetBridge.files.set('.dat.nosync1A2B.x', '{"id":');
     await device.widgets.importCheckIns();
