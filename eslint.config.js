@@ -43,6 +43,17 @@ const BARREL_IMPORTS = [
   { name: '@expo/vector-icons', message: 'Use src/shared/components/Icon.' },
 ];
 
+/** TypeScript, Jest and Chromium accept these, and Hermes lacks them. */
+const MISSING_ON_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'Locale' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'Segmenter' },
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
 function restrictImports(files, packagePatterns) {
   return {
     files,
@@ -79,6 +90,11 @@ module.exports = defineConfig([
         { basePath: __dirname, zones: [...layerZones, ...featureZones, productionZone] },
       ],
     },
+  },
+  {
+    files: ['src/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...MISSING_ON_HERMES] },
   },
   restrictImports(['src/**'], []),
   restrictImports(['src/services/**', 'src/db/**'], [{ regex: '^react$' }]),
