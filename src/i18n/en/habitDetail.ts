@@ -23,7 +23,7 @@ export const habitDetail = {
   notesFailed: "Your notes couldn't be read",
   search: {
     title: 'Search notes',
-    placeholder: 'A word from a note',
+    placeholder: 'Type a word',
     count_one: '{{count, number}} note',
     count_other: '{{count, number}} notes',
     noResults: { title: 'No notes found', message: 'Try a shorter or a different word.' },

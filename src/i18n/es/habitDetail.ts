@@ -26,7 +26,7 @@ export const habitDetail: Translated<typeof english> = {
   notesFailed: 'No se pudieron leer tus notas',
   search: {
     title: 'Buscar en las notas',
-    placeholder: 'Una palabra de una nota',
+    placeholder: 'Escribe una palabra',
     count_one: '{{count, number}} nota',
     count_other: '{{count, number}} notas',
     noResults: {

@@ -37,7 +37,6 @@ function ShareYear({ timeline, initialYear }: { timeline: Timeline; initialYear:
   const sharing = useMutation({
     mutationFn: async () => files.shareImage(await captureRef(cardRef, { format: 'png' })),
     onError: (error) => reportError(error),
-    networkMode: 'always',
   });
 
   return (
