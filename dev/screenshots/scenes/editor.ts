@@ -73,6 +73,10 @@ export const scenes: Scene[] = [
   createNewHabitScene('custom-colour', { ...WATER, colour: '#B45384' }, (page, t) =>
     pressButton(page, t('editor.colour.customLabel')),
   ),
+  createNewHabitScene('colour-error', { ...WATER, colour: SWATCHES.yellow }, async (page, t) => {
+    await pressButton(page, t('editor.colour.customLabel'));
+    await page.getByRole('textbox', { name: t('editor.colour.hex') }).fill('#12');
+  }),
   createNewHabitScene('time-picker', WATER, (page, t) =>
     pressButton(page, t('editor.reminders.add')),
   ),
@@ -90,6 +94,9 @@ export const scenes: Scene[] = [
     await page.getByRole('textbox', { name: t('editor.reminders.minute') }).fill('75');
   }),
   createNewHabitScene('errors', { ...WATER, name: '', target: 1000 }, (page, t) =>
+    pressButton(page, t('common.save')),
+  ),
+  createNewHabitScene('goal-error', { ...WATER, goalType: 'minutes', target: 2000 }, (page, t) =>
     pressButton(page, t('common.save')),
   ),
   createNewHabitScene('notifications-off', { name: 'Stretch' }, async (page, t) => {
@@ -139,4 +146,5 @@ export const scenes: Scene[] = [
     await pressButton(page, t('editor.archive.title'));
   }),
   createStoredHabitScene('delete', (page, t) => pressButton(page, t('editor.delete.action'))),
+  { name: 'editor-missing', open: (page) => navigateTo(page, 'HabitEditor', { habitId: 'none' }) },
 ];

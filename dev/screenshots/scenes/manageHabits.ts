@@ -35,6 +35,21 @@ async function openManageHabitsList(page: Page, t: TFunction): Promise<void> {
   await page.getByLabel(t('manageHabits.archiveHabit', { name: 'Morning run' })).click();
 }
 
+async function openManageHabitsArchived(page: Page, t: TFunction): Promise<void> {
+  await openManageHabitsList(page, t);
+  await page.getByText(t('common.undo')).waitFor();
+  await page.evaluate(() => yeartileDev.store.getState().dismissMessage());
+  await page.getByText(t('manageHabits.archiveFootnote')).scrollIntoViewIfNeeded();
+}
+
+async function openRecentlyDeletedFailed(page: Page, t: TFunction): Promise<void> {
+  await page.evaluate(() => {
+    yeartileDev.services.records.read = () => Promise.reject(new Error('Disk I/O error'));
+  });
+  await navigateTo(page, 'RecentlyDeleted');
+  await page.getByText(t('manageHabits.deleted.errorTitle')).waitFor();
+}
+
 async function openManageHabitsDropped(page: Page): Promise<void> {
   await dragFirstHabit(page, 150);
   await page.mouse.up();
@@ -75,11 +90,13 @@ async function openPauseDatePicker(page: Page, t: TFunction): Promise<void> {
 
 export const scenes: Scene[] = [
   { name: 'manage-habits-list', seed, open: openManageHabitsList },
+  { name: 'manage-habits-archived', seed, open: openManageHabitsArchived },
   { name: 'manage-habits-dragging', seed, open: (page) => dragFirstHabit(page, 150) },
   { name: 'manage-habits-dropped', seed, open: openManageHabitsDropped },
   { name: 'manage-habits-empty', open: (page) => navigateTo(page, 'ManageHabits') },
   { name: 'recently-deleted-list', seed, open: openRecentlyDeletedList },
   { name: 'recently-deleted-empty', open: (page) => navigateTo(page, 'RecentlyDeleted') },
+  { name: 'recently-deleted-failed', open: openRecentlyDeletedFailed },
   { name: 'pause-one', seed, open: openPauseOne },
   { name: 'pause-archived', seed, open: openPauseArchived },
   { name: 'pause-all', seed, open: openPauseAll },

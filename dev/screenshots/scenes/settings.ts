@@ -9,15 +9,20 @@ async function openSettingsTop(page: Page, t: TFunction): Promise<void> {
   await page.getByText(t('sync.status.idle')).waitFor();
 }
 
-async function openSettingsBottom(page: Page, t: TFunction): Promise<void> {
-  await navigateTo(page, 'Tabs', { screen: 'Settings' });
-  await page.getByText(t('settings.sections.about')).evaluate((title) => title.scrollIntoView());
+function createSectionStep(section: 'preferences' | 'about'): Scene['open'] {
+  return async (page, t) => {
+    await navigateTo(page, 'Tabs', { screen: 'Settings' });
+    await page
+      .getByText(t(`settings.sections.${section}`))
+      .evaluate((title) => title.scrollIntoView());
+  };
 }
 
 export const scenes: Scene[] = [
   { name: 'settings-top', hasCloud: true, open: openSettingsTop },
-  { name: 'settings-bottom', open: openSettingsBottom },
-  { name: 'settings-lifetime', ownership: 'lifetime', open: openSettingsBottom },
+  { name: 'settings-preferences', open: createSectionStep('preferences') },
+  { name: 'settings-bottom', open: createSectionStep('about') },
+  { name: 'settings-lifetime', ownership: 'lifetime', open: createSectionStep('about') },
   { name: 'settings-week-start', open: (page) => navigateTo(page, 'WeekStart') },
   { name: 'settings-day-start', open: (page) => navigateTo(page, 'DayStart') },
   { name: 'settings-appearance', open: (page) => navigateTo(page, 'Appearance') },
