@@ -9,7 +9,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: 'primary' | 'secondary' | 'danger' | 'link' | 'plain';

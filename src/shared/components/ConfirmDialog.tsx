@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '../../i18n/LocalizationContext';
 import { SPACING } from '../../theme/tokens';
-import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { useContentWidth } from './Screen';
 import { Text } from './Text';
@@ -35,33 +33,24 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
       padding={SPACING.xl}
       isVisible={isVisible}
       isDismissable={!isBusy}
+      actions={[
+        {
+          label: props.cancelLabel ?? t('common.cancel'),
+          variant: 'secondary',
+          isDisabled: isBusy,
+          onPress: onCancel,
+        },
+        {
+          label: props.confirmLabel,
+          variant: isDestructive ? 'danger' : 'primary',
+          isBusy,
+          onPress: onConfirm,
+        },
+      ]}
       onDismiss={onCancel}
     >
       {message !== undefined && <Text tone="secondaryText">{message}</Text>}
       {children}
-      <View style={styles.actions}>
-        <Button
-          label={props.cancelLabel ?? t('common.cancel')}
-          variant="secondary"
-          isCompact
-          isDisabled={isBusy}
-          onPress={onCancel}
-          style={styles.action}
-        />
-        <Button
-          label={props.confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          isCompact
-          isBusy={isBusy}
-          onPress={onConfirm}
-          style={styles.action}
-        />
-      </View>
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
-  action: { flexGrow: 1 },
-});

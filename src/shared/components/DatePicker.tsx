@@ -15,7 +15,6 @@ import {
 import { useLocalization } from '../../i18n/LocalizationContext';
 import { FIXED_SIZE_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { useIosAnnouncement } from '../announcements';
-import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { IconButton } from './IconButton';
 import { MonthCalendar } from './MonthCalendar';
@@ -68,7 +67,12 @@ export function DatePicker(props: DatePickerProps): ReactElement {
   }
 
   return (
-    <Dialog title={title} width={DIALOG_WIDTH} onDismiss={onDismiss}>
+    <Dialog
+      title={title}
+      width={DIALOG_WIDTH}
+      actions={[{ label: t('common.cancel'), variant: 'secondary', onPress: onDismiss }]}
+      onDismiss={onDismiss}
+    >
       <View style={styles.calendar}>
         <View style={styles.steps}>
           {renderStepButton('previousYear')}
@@ -93,7 +97,6 @@ export function DatePicker(props: DatePickerProps): ReactElement {
           onSelect={onConfirm}
         />
       </View>
-      <Button label={t('common.cancel')} variant="secondary" isCompact onPress={onDismiss} />
     </Dialog>
   );
 }

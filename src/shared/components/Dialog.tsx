@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '../../i18n/LocalizationContext';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -17,38 +18,50 @@ interface DialogProps {
   isDismissable?: boolean;
   /** Moves the dialog to the top of the screen, clear of the keyboard. */
   isTopAligned?: boolean;
+  /** The buttons, which stay visible while `children` scrolls. */
+  actions: ButtonProps[];
   onDismiss(): void;
   children: ReactNode;
 }
 
 export function Dialog(props: DialogProps): ReactElement {
-  const { title, width, padding = SPACING.lg, isVisible = true, onDismiss, children } = props;
+  const { title, width, padding = SPACING.lg, isVisible = true, actions, children } = props;
   const styles = useStyles();
   const { t } = useLocalization();
   const { height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  const maxHeight = height - insets.top - insets.bottom - SPACING.xxl;
   return (
     <Portal>
       <Modal
         visible={isVisible}
         dismissable={props.isDismissable}
-        onDismiss={onDismiss}
+        onDismiss={props.onDismiss}
         overlayAccessibilityLabel={t('common.close')}
         style={props.isTopAligned && styles.topAligned}
         contentContainerStyle={styles.surface}
       >
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          // On iOS, a size limit on Paper's surface would not apply to its opaque outer layer.
-          style={{ width, maxHeight: height - insets.top - insets.bottom - SPACING.xxl }}
-          contentContainerStyle={[styles.content, { padding }]}
-        >
-          <Text role="heading" variant="header">
-            {title}
-          </Text>
-          {children}
-        </ScrollView>
+        {/* On iOS, a size limit on Paper's surface would not apply to its opaque outer layer. */}
+        <View testID="dialog" style={{ width, maxHeight }}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingHorizontal: padding, paddingTop: padding },
+            ]}
+          >
+            <Text role="heading" variant="header">
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+          <View style={[styles.actions, { paddingHorizontal: padding, paddingBottom: padding }]}>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} isCompact style={styles.action} />
+            ))}
+          </View>
+        </View>
       </Modal>
     </Portal>
   );
@@ -63,5 +76,7 @@ const useStyles = createThemedStyles((colours) => ({
     borderColor: colours.border,
     backgroundColor: colours.card,
   },
-  content: { gap: SPACING.md },
+  content: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingTop: SPACING.md },
+  action: { flexGrow: 1 },
 }));

@@ -6,6 +6,7 @@ import { useColours } from '../../theme/ThemeProvider';
 import { SPACING, SWATCHES } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { useIsNarrow } from './Screen';
 import { Text } from './Text';
 
 interface RowContentProps {
@@ -13,6 +14,7 @@ interface RowContentProps {
   subtitle?: string;
   icon?: IconName;
   iconColour?: string;
+  /** Beside the title, or under it where the screen is narrow. */
   value?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
@@ -20,22 +22,25 @@ interface RowContentProps {
 
 function RowContent(props: RowContentProps) {
   const { title, subtitle, icon, iconColour = SWATCHES.slate, value, trailing } = props;
+  const isNarrow = useIsNarrow();
+  const valueText = value !== undefined && (
+    <Text variant="caption" tone="secondaryText" style={!isNarrow && styles.value}>
+      {value}
+    </Text>
+  );
   return (
     <View style={styles.row}>
       {icon && <IconTile icon={icon} colour={iconColour} size={38} />}
       <View style={styles.texts}>
         <Text variant="row">{title}</Text>
+        {isNarrow && valueText}
         {subtitle !== undefined && (
           <Text variant="caption" tone="secondaryText">
             {subtitle}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text variant="caption" tone="secondaryText" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isNarrow && valueText}
       {trailing}
     </View>
   );

@@ -67,9 +67,9 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2 },
   action: {
-    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
     alignSelf: 'flex-start',
-    justifyContent: 'center',
+    paddingVertical: SPACING.md,
     marginBottom: -SPACING.md,
   },
   actionLabel: { textDecorationLine: 'underline' },

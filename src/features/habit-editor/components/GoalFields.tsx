@@ -9,7 +9,7 @@ import { Section } from '../../../shared/components/Section';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { Text } from '../../../shared/components/Text';
 import { FieldError, TextField } from '../../../shared/components/TextField';
-import { SPACING } from '../../../theme/tokens';
+import { FIXED_WIDTH_FONT_SCALE, SPACING } from '../../../theme/tokens';
 import { getGoalTypeFields, normalizeDraft } from '../editorForm';
 import type { DraftFields } from '../hooks/useEditorForm';
 import { NumberStepper } from './NumberStepper';
@@ -40,6 +40,8 @@ function TargetFields({ draft, errors, onChange }: DraftFields) {
               error={errors.unit && t('editor.errors.tooLong', { count: LIMITS.unitLength })}
               autoCapitalize="none"
               returnKeyType="done"
+              maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
+              style={styles.unit}
               onChangeText={(unit) => onChange({ unit })}
             />
           ) : (
@@ -96,5 +98,6 @@ export function GoalFields({ initialDraft, ...fields }: GoalFieldsProps): ReactE
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   column: { flex: 1 },
+  unit: { paddingVertical: SPACING.sm },
   minutes: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
 });

@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginVertical: -SPACING.sm,
     paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   toggleLabel: { flex: 1 },
 });

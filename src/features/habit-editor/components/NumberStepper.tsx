@@ -5,7 +5,7 @@ import { TextInput, View } from 'react-native';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { IconButton } from '../../../shared/components/IconButton';
 import { createThemedStyles, useColours } from '../../../theme/ThemeProvider';
-import { FONTS, RADIUS, TYPOGRAPHY } from '../../../theme/tokens';
+import { FIXED_WIDTH_FONT_SCALE, FONTS, RADIUS, TYPOGRAPHY } from '../../../theme/tokens';
 
 interface NumberStepperProps {
   /** What a screen reader calls the field. */
@@ -45,7 +45,7 @@ export function NumberStepper(props: NumberStepperProps): ReactElement {
         inputMode="numeric"
         returnKeyType="done"
         maxLength={MAX_DIGIT_COUNT}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
         selectTextOnFocus
         cursorColor={accentText}
         onChangeText={(text) => onChange(Number.parseInt(text, 10))}

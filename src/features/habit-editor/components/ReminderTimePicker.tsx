@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useLocalization } from '../../../i18n/LocalizationContext';
-import { Button } from '../../../shared/components/Button';
 import { Dialog } from '../../../shared/components/Dialog';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { Text } from '../../../shared/components/Text';
 import { FieldError } from '../../../shared/components/TextField';
-import { FIXED_SIZE_FONT_SCALE, SPACING } from '../../../theme/tokens';
+import { FIXED_SIZE_FONT_SCALE } from '../../../theme/tokens';
 import {
   createTimeInput,
   parseHour,
@@ -52,6 +51,10 @@ export function ReminderTimePicker(props: ReminderTimePickerProps): ReactElement
       title={t('editor.reminders.pickerTitle')}
       width={DIALOG_WIDTH}
       isTopAligned={isKeyboardVisible}
+      actions={[
+        { label: t('common.cancel'), variant: 'secondary', onPress: onDismiss },
+        { label: t('common.done'), onPress: submitTime },
+      ]}
       onDismiss={onDismiss}
     >
       <View style={styles.fields}>
@@ -88,22 +91,10 @@ export function ReminderTimePicker(props: ReminderTimePickerProps): ReactElement
           onChange={(period) => setInput({ ...input, period })}
         />
       )}
-      <View style={styles.actions}>
-        <Button
-          label={t('common.cancel')}
-          variant="secondary"
-          isCompact
-          onPress={onDismiss}
-          style={styles.action}
-        />
-        <Button label={t('common.done')} isCompact onPress={submitTime} style={styles.action} />
-      </View>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1 },
 });

@@ -1,5 +1,4 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createLocalization } from '../../../i18n/localization';
@@ -40,9 +39,9 @@ function renderDialog({ isBusy = false } = {}) {
 
 beforeEach(() => jest.useFakeTimers());
 
-test('the content is limited to 400 dp by the safe height less a margin', () => {
+test('on a tablet the content is 400 dp wide and stays inside the safe area', () => {
   renderDialog();
-  expect(screen.UNSAFE_getByType(ScrollView).props.style).toEqual({ width: 400, maxHeight: 1104 });
+  expect(screen.getByTestId('dialog')).toHaveStyle({ width: 400, maxHeight: 1104 });
 });
 
 test('a tap on the backdrop cancels', async () => {
