@@ -129,6 +129,7 @@ const STEPS_BY_NAME: Record<string, Scene['open']> = {
   async 'safety-restore'(page, t) {
     await openSafetyBackups(page, t);
     await pressButton(page, '2027');
+    await page.getByText(t('backup.preview.modeHeading')).waitFor();
   },
   async 'safety-failed'(page) {
     await stubService(page, 'listSafetyBackups', 'rejected');

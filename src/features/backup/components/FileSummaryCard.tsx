@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { toWallTime } from '../../../domain/localTime';
+import type { Localization } from '../../../i18n/localization';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import type { ImportPreview } from '../../../services/backup/importPreview';
 import { describeAdjustment } from '../../../services/backup/importText';
@@ -9,10 +11,19 @@ import { IconTile } from '../../../shared/components/IconTile';
 import { Text } from '../../../shared/components/Text';
 import { useServices } from '../../../store/AppContext';
 import { SPACING } from '../../../theme/tokens';
-import { describeInstant } from '../instantText';
 import { SOURCE_ICONS } from '../sourceIcons';
 import { AdjustmentList } from './AdjustmentList';
 import { RecordMetrics } from './RecordMetrics';
+
+/** "Thu, 14 Jan 2027 · 09:41". `instant` is in epoch milliseconds. */
+function describeInstant(
+  { formatDay, formatTime }: Localization,
+  instant: number,
+  timeZone: string,
+): string {
+  const { day, minuteOfDay } = toWallTime(instant, timeZone);
+  return `${formatDay(day, 'shortWithYear')} · ${formatTime(minuteOfDay)}`;
+}
 
 interface FileSummaryCardProps {
   fileName: string;

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { toWallTime } from '../../../domain/localTime';
 import type { Localization } from '../../../i18n/localization';
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { BYTES_PER_MEGABYTE } from '../../../services/backup/fileLimits';
@@ -18,7 +19,6 @@ import { useServices } from '../../../store/AppContext';
 import { SWATCHES } from '../../../theme/tokens';
 import { Introduction } from '../components/Introduction';
 import { StatusTile } from '../components/StatusTile';
-import { describeInstant } from '../instantText';
 
 const BYTES_PER_KILOBYTE = 1000;
 
@@ -27,14 +27,22 @@ const SECTIONS = [
   { kind: 'daily', icon: 'history', colour: SWATCHES.green },
 ] as const;
 
-function describeContent({ t, formatNumber }: Localization, backup: SafetyBackup): string {
-  const { habitCount, byteCount } = backup;
+function describeSize({ t, formatNumber }: Localization, byteCount: number): string {
   const megabytes = Number((byteCount / BYTES_PER_MEGABYTE).toFixed(1));
-  const size =
-    megabytes >= 1
-      ? t('backup.safety.megabytes', { size: formatNumber(megabytes) })
-      : t('backup.safety.kilobytes', { size: Math.ceil(byteCount / BYTES_PER_KILOBYTE) });
-  return `${t('backup.counts.habits', { count: habitCount })} · ${size}`;
+  return megabytes >= 1
+    ? t('backup.safety.megabytes', { size: formatNumber(megabytes) })
+    : t('backup.safety.kilobytes', { size: Math.ceil(byteCount / BYTES_PER_KILOBYTE) });
+}
+
+function describeBackup(localization: Localization, backup: SafetyBackup, timeZone: string) {
+  const { t, formatDay, formatTime } = localization;
+  const { day, minuteOfDay } = toWallTime(backup.createdAt, timeZone);
+  const details = [
+    formatTime(minuteOfDay),
+    t('backup.counts.habits', { count: backup.habitCount }),
+    describeSize(localization, backup.byteCount),
+  ];
+  return { title: formatDay(day, 'shortWithYear'), subtitle: details.join(' · ') };
 }
 
 interface BackupListProps {
@@ -60,8 +68,7 @@ function BackupList({ backups, onOpen }: BackupListProps) {
             .map((backup) => (
               <ListRow
                 key={backup.name}
-                title={describeInstant(localization, backup.createdAt, timeZone)}
-                subtitle={describeContent(localization, backup)}
+                {...describeBackup(localization, backup, timeZone)}
                 icon={icon}
                 iconColour={colour}
                 onPress={() => onOpen(backup.name)}
