@@ -9,11 +9,25 @@ import { useAppStore, useServices } from '../../../store/AppContext';
 import { SWATCHES } from '../../../theme/tokens';
 import { useCloudRequest } from '../hooks/useCloudRequest';
 
+function DeletionWarning() {
+  const { t } = useLocalization();
+  const { platform } = useServices();
+  const isGrandfathered = useAppStore((state) => state.entitlement.status === 'grandfathered');
+  const warning = platform === 'android' && isGrandfathered ? 'grandfathered' : 'billing';
+  const store = t(`paywall.storeName.${platform}`);
+  return (
+    <Notice
+      kind="warning"
+      title={t(`sync.deletion.${warning}Title`)}
+      message={t(`sync.deletion.${warning}Message`, { store })}
+    />
+  );
+}
+
 export function DeletionSection(): ReactElement {
   const { t } = useLocalization();
-  const { sync, platform } = useServices();
+  const { sync } = useServices();
   const showMessage = useAppStore((state) => state.showMessage);
-  const isGrandfathered = useAppStore((state) => state.entitlement.status === 'grandfathered');
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useCloudRequest(async () => {
     if (await sync.deleteCloudData()) showMessage({ text: t('sync.deletion.done') });
@@ -45,22 +59,9 @@ export function DeletionSection(): ReactElement {
         onConfirm={deletion.start}
         onCancel={() => setIsConfirming(false)}
       >
-        {platform === 'android' && isGrandfathered ? (
-          <Notice
-            kind="warning"
-            title={t('sync.deletion.grandfatheredTitle')}
-            message={t('sync.deletion.grandfatheredMessage')}
-          />
+        {deletion.failureMessage === null ? (
+          <DeletionWarning />
         ) : (
-          <Notice
-            kind="warning"
-            title={t('sync.deletion.billingTitle')}
-            message={t('sync.deletion.billingMessage', {
-              store: t(`paywall.storeName.${platform}`),
-            })}
-          />
-        )}
-        {deletion.failureMessage !== null && (
           <Notice
             kind="error"
             title={t('sync.deletion.failed')}

@@ -11,7 +11,7 @@ import { Text } from '../../../shared/components/Text';
 import { SYNC_STATUS_TILES } from '../../../shared/syncStatusTiles';
 import { useAppStore } from '../../../store/AppContext';
 import { createThemedStyles } from '../../../theme/ThemeProvider';
-import { RADIUS, SPACING } from '../../../theme/tokens';
+import { FIXED_WIDTH_FONT_SCALE, RADIUS, SPACING } from '../../../theme/tokens';
 import { useAccountName } from '../hooks/useAccountName';
 
 function describeProgress(progress: SyncProgress | null, { t, formatNumber }: Localization) {
@@ -68,7 +68,14 @@ export function StatusCard({ children }: { children: ReactNode }): ReactElement 
     <Card style={styles.card}>
       <View style={styles.summary}>
         <IconTile {...SYNC_STATUS_TILES[status.kind]} size={64} />
-        <Text role="heading" aria-live="polite" variant="metric" isCentred style={styles.title}>
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="metric"
+          maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
+          isCentred
+          style={styles.title}
+        >
           {t(`sync.status.${status.kind}`)}
         </Text>
         <Text tone="secondaryText" isCentred>
