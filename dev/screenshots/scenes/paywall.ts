@@ -11,19 +11,23 @@ function setBehaviour(page: Page, behaviour: StoreBehaviour) {
   return page.evaluate((value) => yeartileDev.standIns.billing.setBehaviour(value), behaviour);
 }
 
+/** Makes the paywall send a new request and restart its timers. */
+async function remountPaywall(page: Page): Promise<void> {
+  for (const name of ['Terms', 'Paywall']) {
+    await page.evaluate((route) => yeartileDev.navigationRef.resetRoot({ routes: [route] }), {
+      name,
+    });
+    await page.waitForTimeout(100);
+  }
+}
+
 function createLoadingScene(name: string, behaviour: StoreBehaviour): Scene {
   return {
     name,
     ownership: 'none',
     async open(page) {
       await setBehaviour(page, behaviour);
-      // Mounts the paywall again, so that it sends a new request.
-      for (const name of ['Terms', 'Paywall']) {
-        await page.evaluate((route) => yeartileDev.navigationRef.resetRoot({ routes: [route] }), {
-          name,
-        });
-        await page.waitForTimeout(100);
-      }
+      await remountPaywall(page);
     },
   };
 }
@@ -46,6 +50,7 @@ async function holdLaunchCheck(page: Page): Promise<void> {
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 60_000);
   await page.evaluate(() => yeartileDev.store.setState({ hasRefreshedEntitlement: false }));
+  await remountPaywall(page);
   await page.clock.runFor(800);
 }
 

@@ -4,7 +4,7 @@ import type { Translated } from '../translationTypes';
 export const paywall: Translated<typeof english> = {
   title: 'Yeartile Pro',
   restore: 'Restaurar',
-  headline: 'Tu año,\ncuadro a cuadro',
+  headline: 'Tu año,\ncasilla a casilla',
   benefits: {
     habits: 'Crea o deja hábitos sin límite',
     widgets: 'Widgets, recordatorios y rescate',
@@ -34,13 +34,13 @@ export const paywall: Translated<typeof english> = {
     lifetime: {
       name: 'De por vida',
       billing: 'Pago único',
-      buy: 'Comprar de por vida por {{price}}',
+      buy: 'Pagar {{price}} una sola vez',
       renewal: 'Un solo pago, sin renovaciones.',
     },
   },
   trial: {
     badge: '7 días de prueba',
-    buy: 'Probar 7 días, luego {{price}} al mes',
+    buy: 'Probar 7 días, luego {{price}}/mes',
     renewal: 'Tras la prueba gratis, se renueva cada mes hasta que lo canceles en {{store}}.',
   },
   saving: 'Ahorra un {{percent}}',

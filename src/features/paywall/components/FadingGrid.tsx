@@ -7,14 +7,16 @@ import { GridIllustration } from '../../../shared/grid/GridIllustration';
 import { useColours } from '../../../theme/ThemeProvider';
 
 const COLUMN_WIDTH = 16;
+const LARGE_COLUMN_WIDTH = 28;
 
 /** A decorative grid whose older weeks fade into the background. */
-export function FadingGrid(): ReactElement {
+export function FadingGrid({ isLarge }: { isLarge: boolean }): ReactElement {
   const width = useContentWidth();
   const { background } = useColours();
+  const columnCount = Math.round(width / (isLarge ? LARGE_COLUMN_WIDTH : COLUMN_WIDTH));
   return (
     <View aria-hidden>
-      <GridIllustration columnCount={Math.round(width / COLUMN_WIDTH)} width={width} />
+      <GridIllustration columnCount={columnCount} width={width} />
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="fade" x1="0" y1="0" x2="1" y2="0">

@@ -41,6 +41,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginVertical: -SPACING.md,
   },
-  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.md },
+  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', padding: SPACING.md },
   label: { textDecorationLine: 'underline' },
 });

@@ -6,6 +6,7 @@ import { useLocalization } from '../../../i18n/LocalizationContext';
 import type { Offering } from '../../../services/billing/billing';
 import type { Catalog } from '../../../services/billing/entitlementService';
 import { Icon } from '../../../shared/components/Icon';
+import { useIsNarrow } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { createThemedStyles, useColours } from '../../../theme/ThemeProvider';
@@ -19,14 +20,38 @@ interface PlanListProps {
   onSelect(plan: Plan): void;
 }
 
+function PlanBadge({ catalog, plan }: { catalog: Catalog; plan: Plan }) {
+  const styles = useStyles();
+  const { t, formatPercent } = useLocalization();
+  if (hasTrial(catalog, plan)) {
+    return (
+      <View style={[styles.badge, styles.trialBadge]}>
+        <Text variant="badge" tone="onPrimary">
+          {t('paywall.trial.badge')}
+        </Text>
+      </View>
+    );
+  }
+
+  const saving = plan === 'yearly' ? getYearlySaving(catalog.offerings) : null;
+  if (saving === null) return null;
+  return (
+    <View style={styles.badge}>
+      <Text variant="badge">{t('paywall.saving', { percent: formatPercent(saving) })}</Text>
+    </View>
+  );
+}
+
 function PlanOption({ offering, ...listProps }: PlanListProps & { offering: Offering }) {
   const { catalog, selectedPlan, isDisabled, onSelect } = listProps;
   const { plan, displayPrice } = offering;
   const styles = useStyles();
   const { accentText, secondaryText } = useColours();
-  const { t, formatPercent } = useLocalization();
+  const { t } = useLocalization();
+  const isNarrow = useIsNarrow();
   const isSelected = plan === selectedPlan;
-  const saving = plan === 'yearly' ? getYearlySaving(catalog.offerings) : null;
+  const badge = <PlanBadge catalog={catalog} plan={plan} />;
+  const price = <Text variant="title">{displayPrice}</Text>;
 
   return (
     <Touchable
@@ -41,28 +66,18 @@ function PlanOption({ offering, ...listProps }: PlanListProps & { offering: Offe
         colour={isSelected ? accentText : secondaryText}
       />
       <View style={styles.texts}>
-        <View style={styles.nameRow}>
+        <View style={[styles.row, isNarrow && styles.spacedRow]}>
           <Text variant="title">{t(`paywall.plans.${plan}.name`)}</Text>
-          {hasTrial(catalog, plan) && (
-            <View style={[styles.badge, styles.trialBadge]}>
-              <Text variant="badge" tone="onPrimary">
-                {t('paywall.trial.badge')}
-              </Text>
-            </View>
-          )}
-          {saving !== null && (
-            <View style={styles.badge}>
-              <Text variant="badge">{t('paywall.saving', { percent: formatPercent(saving) })}</Text>
-            </View>
-          )}
+          {isNarrow ? price : badge}
         </View>
-        <Text variant="caption" tone="secondaryText">
-          {t(`paywall.plans.${plan}.billing`)}
-        </Text>
+        <View style={styles.row}>
+          <Text variant="caption" tone="secondaryText" style={styles.billing}>
+            {t(`paywall.plans.${plan}.billing`)}
+          </Text>
+          {isNarrow && badge}
+        </View>
       </View>
-      <Text variant="title" style={styles.price}>
-        {displayPrice}
-      </Text>
+      {!isNarrow && price}
     </Touchable>
   );
 }
@@ -100,13 +115,15 @@ const useStyles = createThemedStyles((colours) => ({
     backgroundColor: colours.accentFill,
   },
   texts: { flex: 1 },
-  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  spacedRow: { justifyContent: 'space-between' },
+  billing: { flexShrink: 1 },
   badge: {
+    flexShrink: 1,
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,
     borderRadius: RADIUS.pill,
     backgroundColor: colours.subtleFill,
   },
   trialBadge: { backgroundColor: colours.primary },
-  price: { maxWidth: '45%', textAlign: 'right' },
 }));

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Plan } from '../../../domain/entitlement';
 import { useLocalization } from '../../../i18n/LocalizationContext';
@@ -7,6 +7,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { useAppStore } from '../../../store/AppContext';
 import type { AppState } from '../../../store/types';
+import { FIXED_WIDTH_FONT_SCALE, SPACING } from '../../../theme/tokens';
 import { Benefits } from '../components/Benefits';
 import { DataLinks } from '../components/DataLinks';
 import { FadingGrid } from '../components/FadingGrid';
@@ -21,10 +22,13 @@ import { usePurchase } from '../hooks/usePurchase';
 import { useStoreName } from '../hooks/useStoreName';
 import { findOffering, hasTrial } from '../offers';
 
-// Window heights in dp, divided by the font scale. Below the first, the plans need the
-// illustration's space; below the second, a pinned purchase button would cover them.
-const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
+// Window heights in dp, divided by the font scale.
+/** In a lower window, a pinned purchase button would cover the plans. */
 const MIN_HEIGHT_FOR_FOOTER = 620;
+/** In a lower window, the plans need the illustration's space. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
+/** From this height, a pinned purchase button would be far from the plans. */
+const MIN_HEIGHT_FOR_CENTRING = 1000;
 
 /** Returns null for a new user. */
 function selectLockReason({ entitlement, summaries }: AppState): 'expired' | 'unverified' | null {
@@ -63,11 +67,13 @@ export function PaywallScreen(): ReactElement {
   const offering = catalog && (findOffering(catalog.offerings, chosenPlan) ?? catalog.offerings[0]);
   const isTrial = catalog && offering ? hasTrial(catalog, offering.plan) : false;
   const isNewUser = lockReason === null;
+  const scaledHeight = height / fontScale;
+  const isCentred = scaledHeight >= MIN_HEIGHT_FOR_CENTRING;
+  const isFooterPinned = scaledHeight >= MIN_HEIGHT_FOR_FOOTER && !isCentred;
   const hasIllustration =
-    height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && purchase.outcome === null;
-  const isFooterPinned = height / fontScale >= MIN_HEIGHT_FOR_FOOTER;
+    isCentred || (scaledHeight >= MIN_HEIGHT_FOR_ILLUSTRATION && purchase.outcome === null);
   const footer = (
-    <>
+    <View style={styles.footer}>
       {offering && (
         <>
           <PurchaseButton purchase={purchase} offering={offering} hasTrial={isTrial} />
@@ -75,34 +81,42 @@ export function PaywallScreen(): ReactElement {
         </>
       )}
       <LegalLinks />
-    </>
+    </View>
   );
 
   return (
     <LaunchCheck>
       <Screen header={<PaywallHeader />} footer={isFooterPinned && footer}>
-        {hasIllustration && <FadingGrid />}
-        <Text role="heading" variant="headline" maxFontSizeMultiplier={1.4}>
-          {isNewUser ? t('paywall.headline') : t(`paywall.locked.${lockReason}.title`)}
-        </Text>
-        {isNewUser ? (
-          <Benefits />
-        ) : (
-          <Text tone="secondaryText">{t(`paywall.locked.${lockReason}.message`)}</Text>
-        )}
-        {catalog && offering ? (
-          <PlanList
-            catalog={catalog}
-            selectedPlan={offering.plan}
-            isDisabled={isBusy}
-            onSelect={setChosenPlan}
-          />
-        ) : (
-          <StoreStatus isUnavailable={isUnavailable} onRetry={retry} />
-        )}
-        {!isFooterPinned && footer}
-        {!isNewUser && <DataLinks />}
+        <View style={isCentred ? styles.centredContent : styles.content}>
+          {hasIllustration && <FadingGrid isLarge={isCentred} />}
+          <Text role="heading" variant="headline" maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}>
+            {isNewUser ? t('paywall.headline') : t(`paywall.locked.${lockReason}.title`)}
+          </Text>
+          {isNewUser ? (
+            <Benefits />
+          ) : (
+            <Text tone="secondaryText">{t(`paywall.locked.${lockReason}.message`)}</Text>
+          )}
+          {catalog && offering ? (
+            <PlanList
+              catalog={catalog}
+              selectedPlan={offering.plan}
+              isDisabled={isBusy}
+              onSelect={setChosenPlan}
+            />
+          ) : (
+            <StoreStatus isUnavailable={isUnavailable} onRetry={retry} />
+          )}
+          {!isFooterPinned && footer}
+          {!isNewUser && <DataLinks />}
+        </View>
       </Screen>
     </LaunchCheck>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACING.sm },
+  content: { gap: SPACING.md },
+  centredContent: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
+});
