@@ -106,7 +106,7 @@ describe('searching notes', () => {
   async function searchFor(query: string) {
     const { pressButton } = await openDetail({ notes });
     await pressButton('Search notes');
-    fireEvent.changeText(screen.getByPlaceholderText('A word from a note'), query);
+    fireEvent.changeText(screen.getByPlaceholderText('Type a word'), query);
     await advanceTime();
   }
 
