@@ -4,8 +4,8 @@ const MAX_BLOCKING_MILLISECONDS = 30;
 
 /**
  * Returns a function for long loops to await between chunks of work. It lets pending taps and
- * frames run once the loop has held the JavaScript thread for 30 ms. It waits for a timer, and Android
- * pauses timers in the background, so work that must finish there cannot use it.
+ * frames run once the loop has held the JavaScript thread for 30 ms. It waits for a timer, and
+ * Android pauses timers in the background unless a headless task is running.
  */
 export function createUiYielder(): () => Promise<void> {
   let lastYieldAt = performance.now();
