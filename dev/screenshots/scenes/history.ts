@@ -81,6 +81,10 @@ const SEEDED_SCENES: Record<string, NonNullable<Scene['open']>> = {
     await openDaySheet(page, 'Water', TODAY);
     await page.getByRole('textbox', { name: t('daySheet.value') }).fill('100000');
   },
+  async 'day-note-too-long'(page, t) {
+    await openDaySheet(page, 'Read', TODAY - 1);
+    await page.getByRole('textbox', { name: t('daySheet.note') }).fill('A long day. '.repeat(90));
+  },
   'statistics-daily': (page) => openHabit(page, 'Read', 'Statistics'),
   'statistics-per-week': (page) => openHabit(page, 'Morning run', 'Statistics'),
   'statistics-quit': (page) => openHabit(page, 'No smoking', 'Statistics'),

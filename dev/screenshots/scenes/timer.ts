@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import { MILLISECONDS_PER_MINUTE } from '../../../src/domain/calendar';
 import { findHabitId, navigateTo } from '../../browser/appDriver';
 import type { Scene } from '../scene';
+import { pressButton } from '../sceneSteps';
 
 const seed = 'realisticYear';
 
@@ -39,6 +40,11 @@ async function openTimerDiscard(page: Page, t: TFunction): Promise<void> {
   await page.getByRole('button', { name: t('timer.discard.action') }).click();
 }
 
+async function openPausedTimer(page: Page, t: TFunction): Promise<void> {
+  await openTimer(page, 8.4);
+  await pressButton(page, t('timer.pause'));
+}
+
 async function openTimerBanner(page: Page): Promise<void> {
   await startTimer(page, 8.4);
 }
@@ -55,6 +61,7 @@ export const scenes: Scene[] = [
     open: async (page) => navigateTo(page, 'Timer', { habitId: await findHabitId(page, 'Water') }),
   },
   { name: 'timer-running', seed, open: (page) => openTimer(page, 8.4) },
+  { name: 'timer-paused', seed, open: openPausedTimer },
   {
     name: 'timer-past-midnight',
     seed,

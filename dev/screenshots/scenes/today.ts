@@ -29,7 +29,7 @@ async function copyReadingHabit(page: Page) {
         .filter((entry) => entry.habitId === habitId)
         .map((entry) => ({ ...entry, id: entry.id.replace(habitId, copy.id), habitId: copy.id }));
       await records.execute(async (transaction) => {
-        await transaction.saveEdits('habits', [{ ...copy, colour: '#F59E0B' }]);
+        await transaction.saveEdits('habits', [{ ...copy, colour: '#F59E0B', sortOrder: 99 }]);
         await transaction.saveEdits('entries', entries);
       });
     },

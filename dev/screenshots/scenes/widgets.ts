@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import { findHabitId } from '../../browser/appDriver';
 import { openWidgetGallery } from '../../widgets/galleryDriver';
 import type { Scene } from '../scene';
+import { updateHabits } from '../sceneSteps';
 
 const DELETED_HABIT_ID = '00000000-0000-4000-8000-000000000000';
 const seed = 'realisticYear';
@@ -15,6 +16,16 @@ async function openQuitHabit(page: Page): Promise<void> {
 async function recordSlip(page: Page, t: TFunction): Promise<void> {
   await openQuitHabit(page);
   await page.getByTestId('widget-habit').getByText(t('habit.checkIn.slipped')).click();
+}
+
+async function recordCountedSlip(page: Page, t: TFunction): Promise<void> {
+  await updateHabits(page, 'No smoking', { goalType: 'count', target: 3, unit: 'cigarettes' });
+  await recordSlip(page, t);
+}
+
+async function openRestDay(page: Page): Promise<void> {
+  await updateHabits(page, '', { scheduleType: 'weekdays', weekdays: [6] });
+  await openWidgetGallery(page);
 }
 
 async function enableAppLock(page: Page): Promise<void> {
@@ -40,6 +51,8 @@ export const scenes: Scene[] = [
   { name: 'widgets-deleted', seed, open: (page) => openWidgetGallery(page, DELETED_HABIT_ID) },
   { name: 'widgets-quit', seed, open: openQuitHabit },
   { name: 'widgets-slipped', seed, open: recordSlip },
+  { name: 'widgets-counted-slip', seed, open: recordCountedSlip },
+  { name: 'widgets-nothing-due', seed, open: openRestDay },
   { name: 'widgets-app-lock', seed, open: enableAppLock },
   { name: 'widgets-configuration', seed, open: chooseHabits },
 ];
