@@ -33,6 +33,19 @@ describe('drawing', () => {
     expect(widget.getTexts()).toEqual(['Water', '0/8 glasses', '+1']);
   });
 
+  it("omits a quit habit's unit, which does not fit beside its two buttons", async () => {
+    const draft = {
+      name: 'Coffee',
+      mode: 'quit',
+      goalType: 'count',
+      target: 3,
+      unit: 'cups',
+    } as const;
+    const widget = await placeWidget('HabitWidget', draft);
+    await widget.tap('Record a slip for Coffee');
+    expect(widget.getTexts()).toContain('1, under 3');
+  });
+
   it('gives the launcher a light and a dark version', async () => {
     const { light, dark } = (await placeWidget('HabitListWidget', WATER)).getTrees();
     expect(light.props.backgroundColor).toBe(COLOURS.light.card);

@@ -30,6 +30,8 @@ export function HabitWidget({ habitDay, size, theme }: HabitWidgetProps): ReactE
   const { habit, squares } = habitDay;
   const { colours, text } = theme;
   const progressText = describeHabitDay(habitDay, text, false);
+  // A quit habit's buttons leave no room for its unit.
+  const visibleText = describeHabitDay(habitDay, text, habit.isQuit);
   const fullSquareCount = squares.filter((square) => square === Square.Level4).length;
   const gridLabel = fillTemplate(text.gridLabel, { value: fullSquareCount });
 
@@ -64,7 +66,7 @@ export function HabitWidget({ habitDay, size, theme }: HabitWidgetProps): ReactE
       >
         <FlexWidget style={{ flex: 1, width: 0 }}>
           <WidgetLabel text={habit.name} size={14} colour={colours.text} isBold />
-          <WidgetLabel text={progressText} size={12} colour={colours.secondaryText} />
+          <WidgetLabel text={visibleText} size={12} colour={colours.secondaryText} />
         </FlexWidget>
         <WidgetButtons habitDay={habitDay} size={habit.isQuit ? 30 : 36} theme={theme} />
       </FlexWidget>
