@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { toDayIndex, toLocalDate } from '../../../src/domain/calendar';
+import { toDayIndex } from '../../../src/domain/calendar';
 import { findHabitId, navigateTo } from '../../browser/appDriver';
 import type { Scene } from '../scene';
 import { OPEN_PAUSE, pressButton, updateHabits } from '../sceneSteps';
@@ -39,9 +39,13 @@ async function pauseHabit(page: Page, isArchived: boolean) {
   await openHabit(page, 'Meditate');
 }
 
-async function openNewHabitStatistics(page: Page, ageDayCount: number) {
-  await updateHabits(page, 'No smoking', { startDate: toLocalDate(TODAY - ageDayCount) });
+/** "No smoking" starts on 2026-04-09. */
+async function openNewHabitStatistics(page: Page, localTime: string) {
   await openHabit(page, 'No smoking', 'Statistics');
+  await page.evaluate((localTime) => {
+    yeartileDev.standIns.clock.setLocalTime(localTime);
+    yeartileDev.services.calendar.readToday();
+  }, localTime);
 }
 
 const SEEDED_SCENES: Record<string, NonNullable<Scene['open']>> = {
@@ -88,8 +92,8 @@ const SEEDED_SCENES: Record<string, NonNullable<Scene['open']>> = {
   'statistics-daily': (page) => openHabit(page, 'Read', 'Statistics'),
   'statistics-per-week': (page) => openHabit(page, 'Morning run', 'Statistics'),
   'statistics-quit': (page) => openHabit(page, 'No smoking', 'Statistics'),
-  'statistics-not-enough-data': (page) => openNewHabitStatistics(page, 6),
-  'statistics-no-trend': (page) => openNewHabitStatistics(page, 20),
+  'statistics-not-enough-data': (page) => openNewHabitStatistics(page, '2026-04-14T09:41'),
+  'statistics-no-trend': (page) => openNewHabitStatistics(page, '2026-04-29T09:41'),
   async 'statistics-nothing-due'(page) {
     await updateHabits(page, 'No smoking', {
       pauses: [{ ...OPEN_PAUSE, startDate: '2026-09-01' }],

@@ -60,6 +60,7 @@ export function AmountStepper(props: AmountStepperProps): ReactElement {
           onBlur={onBlur}
           selectTextOnFocus
           inputMode="numeric"
+          returnKeyType="done"
           placeholder="0"
           placeholderTextColor={placeholderText}
           cursorColor={palette.base}

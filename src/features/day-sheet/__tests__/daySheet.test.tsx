@@ -1,6 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { Dimensions, TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import {
   buildEntries,
@@ -282,5 +283,36 @@ describe('the note', () => {
     await showSheet();
 
     expect(getNoteField()).toHaveDisplayValue('a'.repeat(1001));
+  });
+});
+
+describe('with the keyboard open on the note', () => {
+  const defaultWindow = Dimensions.get('window');
+
+  afterEach(() => {
+    act(() => Dimensions.set({ window: defaultWindow }));
+    jest.mocked(useKeyboardState).mockReturnValue(false);
+  });
+
+  async function focusNote(height: number, fontScale: number) {
+    Dimensions.set({ window: { ...defaultWindow, height, fontScale } });
+    jest.mocked(useKeyboardState).mockReturnValue(true);
+    await openDaySheet();
+    fireEvent(getNoteField(), 'focus');
+  }
+
+  test('a tall window keeps the value controls', async () => {
+    await focusNote(844, 1);
+
+    expect(getValueField()).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a short window', 568, 1],
+    ['large text', 844, 2],
+  ])('%s hides the value controls', async (_name, height, fontScale) => {
+    await focusNote(height, fontScale);
+
+    expect(screen.queryByLabelText('Value')).not.toBeOnTheScreen();
   });
 });

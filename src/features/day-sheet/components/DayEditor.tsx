@@ -23,7 +23,7 @@ import { DoneToggle } from './DoneToggle';
 import { NoteField } from './NoteField';
 import { ValueStepper } from './ValueStepper';
 
-/** Below this window height, the value controls and the note do not both fit above the keyboard. */
+/** The window height, at font scale 1, that fits the value controls and the note above the keyboard. */
 const MIN_FULL_LAYOUT_HEIGHT = 820;
 
 interface DayEditorProps {
@@ -45,7 +45,8 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
 
   const [isNoteFocused, setIsNoteFocused] = useState(false);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isShortWindow = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
   const showsOnlyNote = isNoteFocused && isKeyboardVisible && isShortWindow;
   const { goalType } = progress.goal;
   const hasTimerButton = goalType === 'minutes' && day === timeline.today && !habit.archived;

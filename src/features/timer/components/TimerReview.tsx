@@ -78,9 +78,11 @@ export function TimerReview(props: TimerReviewProps): ReactElement {
           onChangeText={setMinutesText}
           onStep={stepMinutes}
         />
-        <Text variant="label" isCentred isTabular>
-          {t('timer.review.total', { total: totalText })}
-        </Text>
+        {!hasError && (
+          <Text variant="label" isCentred isTabular>
+            {t('timer.review.total', { total: totalText })}
+          </Text>
+        )}
         <Button
           label={minutes ? t('timer.review.add', { count: minutes }) : t('timer.review.addUnknown')}
           colour={habit.colour}
