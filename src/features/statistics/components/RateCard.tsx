@@ -67,6 +67,7 @@ export function RateCard({ summary }: { summary: HabitSummary }): ReactElement {
 const useStyles = createThemedStyles((colours) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   badge: {
+    marginVertical: SPACING.xs,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.pill,
