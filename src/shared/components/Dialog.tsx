@@ -1,4 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  type Context,
+  createContext,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useEffect,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +17,22 @@ import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
+
+type SetDialogCount = Dispatch<SetStateAction<number>>;
+
+/** Receives the number of a screen's visible dialogs. */
+export const DialogCountContext: Context<SetDialogCount> = createContext<SetDialogCount>(
+  () => undefined,
+);
+
+function useDialogRegistration(isVisible: boolean) {
+  const setDialogCount = use(DialogCountContext);
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    setDialogCount((count) => count + 1);
+    return () => setDialogCount((count) => count - 1);
+  }, [isVisible, setDialogCount]);
+}
 
 interface DialogProps {
   title: string;
@@ -31,6 +56,7 @@ export function Dialog(props: DialogProps): ReactElement {
   const { height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const maxHeight = height - insets.top - insets.bottom - SPACING.xxl;
+  useDialogRegistration(isVisible);
   return (
     <Portal>
       <Modal
