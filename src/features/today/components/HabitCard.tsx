@@ -9,18 +9,16 @@ import type { Timeline } from '../../../domain/timeline';
 import { describeDayProgress, describeStreak } from '../../../i18n/habitText';
 import type { Localization } from '../../../i18n/localization';
 import { useLocalization } from '../../../i18n/LocalizationContext';
-import { Card, CARD_HORIZONTAL_INSET } from '../../../shared/components/Card';
+import { Card } from '../../../shared/components/Card';
 import { CheckInButton } from '../../../shared/components/CheckInButton';
 import { Icon } from '../../../shared/components/Icon';
-import { useContentWidth } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
-import { PastYearGrid } from '../../../shared/grid/PastYearGrid';
 import { useAcceptedRescueTarget } from '../../../store/useAcceptedRescueTarget';
 import { useAppStore, useHabitSummary } from '../../../store/AppContext';
 import { useColours, useHabitPalette } from '../../../theme/ThemeProvider';
 import { SPACING } from '../../../theme/tokens';
 import { HabitLink } from './HabitLink';
+import { HabitYear } from './HabitYear';
 
 interface HabitCardProps {
   habitId: string;
@@ -58,10 +56,8 @@ export const HabitCard = memo(function HabitCard(props: HabitCardProps): ReactEl
   const navigation = useNavigation();
   const summary = useHabitSummary(habitId);
   const checkIn = useAppStore((state) => state.checkIn);
-  const firstWeekday = useAppStore((state) => state.firstWeekday);
   const isCompact = useAppStore((state) => state.settings.todayLayout === 'compact');
   const acceptedRescueTarget = useAcceptedRescueTarget(habitId);
-  const gridWidth = useContentWidth() - CARD_HORIZONTAL_INSET;
   if (summary === undefined) return null;
 
   const { t } = localization;
@@ -74,7 +70,6 @@ export const HabitCard = memo(function HabitCard(props: HabitCardProps): ReactEl
     rescueTarget,
   });
   const streakText = describeStreak(localization, habit, streaks.current);
-  const openDetail = () => navigation.navigate('HabitDetail', { habitId });
 
   return (
     <Card style={isCompact ? styles.compactCard : styles.card}>
@@ -100,11 +95,7 @@ export const HabitCard = memo(function HabitCard(props: HabitCardProps): ReactEl
           }
         />
       </View>
-      {!isCompact && (
-        <Touchable aria-hidden tabIndex={-1} onPress={openDetail}>
-          <PastYearGrid timeline={timeline} firstWeekday={firstWeekday} width={gridWidth} />
-        </Touchable>
-      )}
+      {!isCompact && <HabitYear timeline={timeline} />}
     </Card>
   );
 });

@@ -86,6 +86,7 @@ export function HabitList({ pastDay }: { pastDay: DayIndex | undefined }): React
 
   return (
     <FlashList
+      testID="habit-list"
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
