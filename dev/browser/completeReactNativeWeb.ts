@@ -42,6 +42,19 @@ function disableNativeAnimationDriver(): void {
   });
 }
 
+/**
+ * A covered screen keeps its size on a phone. In a browser the navigator gives it `display: none`,
+ * so its list measures every row as 0 high, mounts them all and loses its scroll offset.
+ */
+function keepCoveredScreenSizes(): void {
+  const style = document.createElement('style');
+  style.textContent = `[aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    content-visibility: hidden;
+  }`;
+  document.head.append(style);
+}
+
 /** Adds the React Native behaviour that react-native-web lacks and the app or a library uses. */
 export function completeReactNativeWeb(): void {
   addFocusedInputGetter();
@@ -49,4 +62,5 @@ export function completeReactNativeWeb(): void {
   addColorSchemeSetter();
   disableScreenReaderDetection();
   disableNativeAnimationDriver();
+  keepCoveredScreenSizes();
 }
