@@ -108,6 +108,11 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-background-task',
+    [
+      'expo-build-properties',
+      // Without scene support, an app built with Xcode 27 crashes at launch.
+      { android: { enableMinifyInReleaseBuilds: true }, ios: { enableSceneSupport: true } },
+    ],
     ['expo-dev-client', { addGeneratedScheme: !isProduction }],
     [
       'expo-local-authentication',
@@ -125,8 +130,7 @@ const config: ExpoConfig = {
       },
     ],
     'expo-sqlite',
-    './plugins/androidMinification',
-    './plugins/iosSceneLifecycle',
+    './plugins/androidOptimization',
     './plugins/widgets',
   ],
 };
