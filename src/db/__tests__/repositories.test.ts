@@ -109,6 +109,12 @@ describe('entries', () => {
     expect(histories.get(otherEntry.habitId)).toEqual(applyEntries(EMPTY_HISTORY, [otherEntry]));
   });
 
+  it('loads the history of one habit alone', async () => {
+    await repositories.entries.save([first, buildEntry(buildHabit(), TODAY)], false);
+    const history = await repositories.entries.loadHistory(habit.id);
+    expect(history).toEqual(applyEntries(EMPTY_HISTORY, [first]));
+  });
+
   it('pages through pending entries across habits', async () => {
     const entries = ['a', 'b'].flatMap((id) =>
       buildEntries(buildHabit({ id }), '2027-01-01', '2027-01-03'),

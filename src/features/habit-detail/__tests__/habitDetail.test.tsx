@@ -44,6 +44,18 @@ describe('the grid', () => {
     expect(screen.getByRole('img', { name })).toBeOnTheScreen();
   });
 
+  test('explains the shades when a square is partly filled', async () => {
+    await openDetail({ entries: [buildEntry(read, '2027-01-13', { value: 5 })] });
+
+    expect(screen.getByText('Less')).toBeOnTheScreen();
+  });
+
+  test('explains no shades when no square is partly filled', async () => {
+    await openDetail({ entries: [buildEntry(read, '2027-01-13')] });
+
+    expect(screen.queryByText('Less')).not.toBeOnTheScreen();
+  });
+
   test('has no year switcher without data for an earlier year', async () => {
     await openDetail();
 
