@@ -5,7 +5,7 @@ import type { PurchaseResult } from '../../services/billing/billing';
 import type { EntitlementState } from '../../services/billing/entitlementService';
 import type { AppState, SliceCreator } from '../types';
 
-export type PurchaseOutcome = PurchaseResult['outcome'] | 'failed';
+type PurchaseOutcome = PurchaseResult['outcome'] | 'failed';
 
 export interface EntitlementSlice extends EntitlementState {
   /** The local day of `entitlement.expiresAt`. */

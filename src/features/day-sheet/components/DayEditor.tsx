@@ -15,6 +15,7 @@ import { Button } from '../../../shared/components/Button';
 import { NotesFailure } from '../../../shared/components/NotesFailure';
 import { TimerButton } from '../../../shared/components/TimerButton';
 import { useAppStore } from '../../../store/AppContext';
+import { useHasTimer } from '../../../store/useHasTimer';
 import { useNotes } from '../../../store/useNotes';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { useNoteDraft, useValueDraft } from '../hooks/useDayDrafts';
@@ -49,6 +50,8 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
   const isShortWindow = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
   const showsOnlyNote = isNoteFocused && isKeyboardVisible && isShortWindow;
   const { goalType } = progress.goal;
+  const startTimer = useAppStore((state) => state.startTimer);
+  const hasTimer = useHasTimer(habit.id);
   const hasTimerButton = goalType === 'minutes' && day === timeline.today && !habit.archived;
 
   const valueInputRef = useRef<TextInput>(null);
@@ -94,7 +97,13 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
       {/* One row, so that the sheet has the same height with and without the timer button. */}
       <View style={styles.buttons}>
         {hasTimerButton && (
-          <TimerButton habitId={habit.id} onBeforeOpen={saveAndClose} style={styles.timerButton} />
+          <TimerButton
+            habitId={habit.id}
+            hasTimer={hasTimer}
+            onStart={startTimer}
+            onBeforeOpen={saveAndClose}
+            style={styles.timerButton}
+          />
         )}
         <Button
           label={t('common.done')}

@@ -14,6 +14,7 @@ import { Text } from '../../../shared/components/Text';
 import { TimerButton } from '../../../shared/components/TimerButton';
 import { useAcceptedRescueTarget } from '../../../store/useAcceptedRescueTarget';
 import { useAppStore } from '../../../store/AppContext';
+import { useHasTimer } from '../../../store/useHasTimer';
 import { SPACING } from '../../../theme/tokens';
 
 /** The habit's name and goal, with the ways to record today. */
@@ -26,6 +27,8 @@ export const HabitHeading = memo(function HabitHeading(props: {
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
   const checkIn = useAppStore((state) => state.checkIn);
+  const startTimer = useAppStore((state) => state.startTimer);
+  const hasTimer = useHasTimer(habitId);
   const firstWeekday = useAppStore((state) => state.firstWeekday);
   const progress = getDayProgress(props.timeline, today);
   const rescueTarget = useAcceptedRescueTarget(habitId);
@@ -59,7 +62,9 @@ export const HabitHeading = memo(function HabitHeading(props: {
           />
         )}
       </View>
-      {habit.goalType === 'minutes' && !habit.archived && <TimerButton habitId={habitId} />}
+      {habit.goalType === 'minutes' && !habit.archived && (
+        <TimerButton habitId={habitId} hasTimer={hasTimer} onStart={startTimer} />
+      )}
     </>
   );
 });
