@@ -15,6 +15,7 @@ import { visitInChunks } from '../chunkedLoop';
 import { checkRecordCount } from '../fileLimits';
 import { ImportError } from '../importError';
 import { type ImportContext, type ImportedFile, listCountedAdjustments } from '../importedFile';
+import { countOrphans } from './countOrphans';
 import { parseFields, parseList } from './jsonRecords';
 
 /** Reads Yeartile's own backup file. */
@@ -52,8 +53,6 @@ export async function importExportFile(
   const detailsByHabitId: ImportedFile['detailsByHabitId'] = new Map(
     records.habits.map((habit) => [habit.id, { sourceName: habit.name, adjustments: [] }]),
   );
-  const countOrphans = (list: { habitId: string }[]) =>
-    sumBy(list, ({ habitId }) => (detailsByHabitId.has(habitId) ? 0 : 1));
 
   return {
     source: 'yeartile',
@@ -63,7 +62,10 @@ export async function importExportFile(
     detailsByHabitId,
     adjustments: listCountedAdjustments({
       duplicatesReplaced: recordCount - sumBy(COLLECTION_NAMES, (name) => records[name].length),
-      orphansKept: sumBy([records.entries, records.notes, records.reminders], countOrphans),
+      orphansKept: countOrphans(
+        [records.entries, records.notes, records.reminders],
+        detailsByHabitId,
+      ),
     }),
   };
 }

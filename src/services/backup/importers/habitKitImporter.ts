@@ -14,6 +14,7 @@ import { visitInChunks } from '../chunkedLoop';
 import { checkRecordCount } from '../fileLimits';
 import { type ImportContext, type ImportedFile, listCountedAdjustments } from '../importedFile';
 import { convertHabits } from './convertHabits';
+import { countOrphans } from './countOrphans';
 import {
   type Completion,
   completionSchema,
@@ -151,8 +152,6 @@ export async function importHabitKit(json: unknown, context: ImportContext): Pro
   for (const item of completions) groups.get(item.habitId)?.completions.push(item);
   for (const item of intervals) groups.get(item.habitId)?.intervals.push(item);
   for (const item of reminders) groups.get(item.habitId)?.reminders.push(item);
-  const countOrphans = (list: { habitId: string }[]) =>
-    sumBy(list, ({ habitId }) => (groups.has(habitId) ? 0 : 1));
 
   const sourceHabits: SourceHabit[] = [];
   for (const group of groups.values()) {
@@ -164,7 +163,7 @@ export async function importHabitKit(json: unknown, context: ImportContext): Pro
   return {
     ...(await convertHabits('habitKit', sourceHabits, context)),
     adjustments: listCountedAdjustments({
-      orphansOmitted: sumBy([completions, intervals, reminders], countOrphans),
+      orphansOmitted: countOrphans([completions, intervals, reminders], groups),
       duplicatesReplaced: file.habits.length - habits.length,
     }),
   };
