@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '../../i18n/LocalizationContext';
-import { SPACING, SWATCHES } from '../../theme/tokens';
+import { SWATCHES } from '../../theme/tokens';
 import { EmptyState } from './EmptyState';
 import { IconTile } from './IconTile';
 
@@ -10,16 +9,10 @@ import { IconTile } from './IconTile';
 export function MissingHabit(): ReactElement {
   const { t } = useLocalization();
   return (
-    <View style={styles.content}>
-      <EmptyState
-        picture={<IconTile icon="delete-clock-outline" colour={SWATCHES.slate} size={64} />}
-        title={t('common.habitGone.title')}
-        message={t('common.habitGone.message')}
-      />
-    </View>
+    <EmptyState
+      picture={<IconTile icon="delete-clock-outline" colour={SWATCHES.slate} size={64} />}
+      title={t('common.habitGone.title')}
+      message={t('common.habitGone.message')}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
-});

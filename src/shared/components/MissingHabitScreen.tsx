@@ -5,7 +5,7 @@ import { Screen, ScreenHeader } from './Screen';
 
 export function MissingHabitScreen(): ReactElement {
   return (
-    <Screen header={<ScreenHeader />} isScrollable={false}>
+    <Screen header={<ScreenHeader />}>
       <MissingHabit />
     </Screen>
   );

@@ -11,7 +11,6 @@ import { useLocalization } from '../../../i18n/LocalizationContext';
 import { createHabit, editHabit } from '../../../services/records/habitCommands';
 import { Button } from '../../../shared/components/Button';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
-import { MissingHabit } from '../../../shared/components/MissingHabit';
 import { Notice } from '../../../shared/components/Notice';
 import { FieldError } from '../../../shared/components/TextField';
 import { useAppStore } from '../../../store/AppContext';
@@ -22,6 +21,7 @@ import { ColourFields } from './ColourFields';
 import { FormLayout } from './FormLayout';
 import { GoalFields } from './GoalFields';
 import { IdentityFields } from './IdentityFields';
+import { MissingHabitContent } from './MissingHabitContent';
 import { MoreFields } from './MoreFields';
 import { PastDaysSwitch } from './PastDaysSwitch';
 import { RejudgeDialog } from './RejudgeDialog';
@@ -87,7 +87,7 @@ export function HabitEditor({ initialValues, summary, isDeleted }: HabitEditorPr
     void form.handleSubmit(confirmOrSave, scrollToFirstError)();
   }
 
-  if (isDeleted && exit.status !== 'writing') return <MissingHabit />;
+  if (isDeleted && exit.status !== 'writing') return <MissingHabitContent />;
 
   const storedHabit = summary && { habit: summary.habit, writeAndLeave: exit.writeAndLeave };
   const footer = (

@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 
 import { type HabitDraft, habitDraftSchema } from '../../../domain/records';
 import { useLocalization } from '../../../i18n/LocalizationContext';
-import { MissingHabit } from '../../../shared/components/MissingHabit';
 import { Screen, ScreenHeader } from '../../../shared/components/Screen';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useAppStore, useHabitSummary, useServices } from '../../../store/AppContext';
 import { HabitEditor } from '../components/HabitEditor';
+import { MissingHabitContent } from '../components/MissingHabitContent';
 import { createDefaultDraft, createEditorValues } from '../editorForm';
 
 function NewHabitEditor({ draft }: { draft: Partial<HabitDraft> | undefined }) {
@@ -30,7 +30,7 @@ function StoredHabitEditor({ habitId }: { habitId: string }) {
         values: createEditorValues(habitDraftSchema.parse(summary.habit), reminderTimes ?? []),
       },
   );
-  if (initial === undefined) return <MissingHabit />;
+  if (initial === undefined) return <MissingHabitContent />;
   return (
     <HabitEditor
       initialValues={initial.values}
