@@ -15,7 +15,7 @@ import { Button } from '../../../shared/components/Button';
 import { NotesFailure } from '../../../shared/components/NotesFailure';
 import { TimerButton } from '../../../shared/components/TimerButton';
 import { useAppStore } from '../../../store/AppContext';
-import { useHasTimer } from '../../../store/useHasTimer';
+import { useHabitTimer } from '../../../store/useHabitTimer';
 import { useNotes } from '../../../store/useNotes';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { useNoteDraft, useValueDraft } from '../hooks/useDayDrafts';
@@ -51,7 +51,7 @@ export function DayEditor({ timeline, day, focusValue }: DayEditorProps): ReactE
   const showsOnlyNote = isNoteFocused && isKeyboardVisible && isShortWindow;
   const { goalType } = progress.goal;
   const startTimer = useAppStore((state) => state.startTimer);
-  const hasTimer = useHasTimer(habit.id);
+  const hasTimer = useHabitTimer(habit.id) !== undefined;
   const hasTimerButton = goalType === 'minutes' && day === timeline.today && !habit.archived;
 
   const valueInputRef = useRef<TextInput>(null);

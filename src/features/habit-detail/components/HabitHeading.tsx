@@ -14,7 +14,7 @@ import { Text } from '../../../shared/components/Text';
 import { TimerButton } from '../../../shared/components/TimerButton';
 import { useAcceptedRescueTarget } from '../../../store/useAcceptedRescueTarget';
 import { useAppStore } from '../../../store/AppContext';
-import { useHasTimer } from '../../../store/useHasTimer';
+import { useHabitTimer } from '../../../store/useHabitTimer';
 import { SPACING } from '../../../theme/tokens';
 
 /** The habit's name and goal, with the ways to record today. */
@@ -28,7 +28,7 @@ export const HabitHeading = memo(function HabitHeading(props: {
   const isNarrow = useIsNarrow();
   const checkIn = useAppStore((state) => state.checkIn);
   const startTimer = useAppStore((state) => state.startTimer);
-  const hasTimer = useHasTimer(habitId);
+  const hasTimer = useHabitTimer(habitId) !== undefined;
   const firstWeekday = useAppStore((state) => state.firstWeekday);
   const progress = getDayProgress(props.timeline, today);
   const rescueTarget = useAcceptedRescueTarget(habitId);

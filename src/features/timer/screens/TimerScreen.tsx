@@ -13,7 +13,8 @@ import { MissingHabit } from '../../../shared/components/MissingHabit';
 import { Screen, ScreenHeader } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { useAppStore, useHabitSummary } from '../../../store/AppContext';
+import { useHabitSummary } from '../../../store/AppContext';
+import { useHabitTimer } from '../../../store/useHabitTimer';
 import { SPACING } from '../../../theme/tokens';
 import { DiscardButton } from '../components/DiscardButton';
 import { TimerControls } from '../components/TimerControls';
@@ -23,7 +24,7 @@ import { TimerReview } from '../components/TimerReview';
 function HabitTimer({ summary: { habit, timeline } }: { summary: HabitSummary }) {
   const localization = useLocalization();
   const { t } = localization;
-  const timer = useAppStore(({ timers }) => timers.find(({ habitId }) => habitId === habit.id));
+  const timer = useHabitTimer(habit.id);
   const [isReviewing, setIsReviewing] = useState(false);
   if (isReviewing && timer === undefined) setIsReviewing(false);
 
