@@ -30,8 +30,7 @@ const VERSION_1 = `
     habit_id TEXT NOT NULL,
     day_index INTEGER NOT NULL,
     value INTEGER NOT NULL,
-    rescued INTEGER NOT NULL,
-    skipped INTEGER NOT NULL,
+    flags INTEGER NOT NULL, -- 1 is rescued and 2 is skipped.
     id TEXT NOT NULL,
     updated_at TEXT NOT NULL,
     is_pending INTEGER NOT NULL,

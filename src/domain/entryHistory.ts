@@ -65,6 +65,10 @@ export function applyEntryColumns(history: EntryHistory, columns: EntryColumns):
 
 type DatedValue = DayValue & Pick<Entry, 'date'>;
 
+export function toEntryFlags({ rescued, skipped }: DayValue): number {
+  return (rescued ? EntryFlag.Rescued : 0) | (skipped ? EntryFlag.Skipped : 0);
+}
+
 export function createEntryColumns(): EntryColumns {
   return { days: [], values: [], flags: [] };
 }
@@ -72,7 +76,7 @@ export function createEntryColumns(): EntryColumns {
 export function appendEntry({ days, values, flags }: EntryColumns, entry: DatedValue): void {
   days.push(toDayIndex(entry.date));
   values.push(entry.value);
-  flags.push((entry.rescued ? EntryFlag.Rescued : 0) | (entry.skipped ? EntryFlag.Skipped : 0));
+  flags.push(toEntryFlags(entry));
 }
 
 /** Returns `history` with `entries` added or replaced. */

@@ -7,7 +7,7 @@ import type { SqlConnection, SqlValue } from '../sqlConnection';
 const INSERT_146_000_ENTRIES = `
   WITH RECURSIVE numbers(n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM numbers WHERE n < 145999)
   INSERT INTO entries
-  SELECT 'habit-' || (n / 2920), 43000 + n % 2920, 1, 0, 0, n, '2027-01-01T00:00:00.000Z', n % 2
+  SELECT 'habit-' || (n / 2920), 43000 + n % 2920, 1, 0, n, '2027-01-01T00:00:00.000Z', n % 2
   FROM numbers`;
 
 const entry = buildEntry(buildHabit({ id: 'habit-7' }), TODAY);
@@ -39,9 +39,9 @@ async function explainOperation(operation: (entries: EntryRepository) => Promise
   return steps.join('\n');
 }
 
-it('finds entries by their whole primary key', async () => {
+it('finds entries in a range of the primary key', async () => {
   const plan = await explainOperation((entries) => entries.findMany([entry]));
-  expect(plan).toContain('USING PRIMARY KEY (habit_id=? AND day_index=?)');
+  expect(plan).toContain('USING PRIMARY KEY (habit_id=? AND day_index>? AND day_index<?)');
 });
 
 it('acknowledges entries by their whole primary key', async () => {

@@ -100,6 +100,13 @@ describe('entries', () => {
     ]);
   });
 
+  it('finds entries whose habits alternate', async () => {
+    const entries = [second, buildEntry(buildHabit(), first.date, { value: 7 }), first];
+    await repositories.entries.save(entries, true);
+    const storedEntries = await repositories.entries.findMany(entries);
+    expect(storedEntries.map((stored) => stored?.record)).toEqual(entries);
+  });
+
   it('loads a history for each habit', async () => {
     const otherEntry = buildEntry(buildHabit(), TODAY, { value: 0, skipped: true });
     const entries = [first, buildEntry(habit, TODAY, { value: 4, rescued: true })];

@@ -4,6 +4,7 @@ import {
   EMPTY_HISTORY,
   EntryFlag,
   type EntryHistory,
+  toEntryFlags,
 } from '../../domain/entryHistory';
 import type { Entry } from '../../domain/records';
 import type { SqlConnection } from '../sqlConnection';
@@ -21,8 +22,7 @@ function toRow(entry: Entry) {
     habit_id: entry.habitId,
     day_index: toDayIndex(entry.date),
     value: entry.value,
-    rescued: Number(entry.rescued),
-    skipped: Number(entry.skipped),
+    flags: toEntryFlags(entry),
     id: entry.id,
     updated_at: entry.updatedAt,
   };
@@ -34,8 +34,8 @@ function fromRow(row: ReturnType<typeof toRow>): Entry {
     habitId: row.habit_id,
     date: toLocalDate(row.day_index),
     value: row.value,
-    rescued: row.rescued === 1,
-    skipped: row.skipped === 1,
+    rescued: (row.flags & EntryFlag.Rescued) !== 0,
+    skipped: (row.flags & EntryFlag.Skipped) !== 0,
     updatedAt: row.updated_at,
   };
 }
@@ -45,7 +45,7 @@ const SELECT_HISTORY = `
   SELECT habit_id,
          json_group_array(day_index) AS days,
          json_group_array(value) AS "values",
-         json_group_array(rescued * ${EntryFlag.Rescued} + skipped * ${EntryFlag.Skipped}) AS flags
+         json_group_array(flags) AS flags
   FROM entries`;
 
 type HistoryRow = Record<'habit_id' | 'days' | 'values' | 'flags', string>;
@@ -63,7 +63,7 @@ export function createEntryRepository(connection: SqlConnection): EntryRepositor
     ...createRecordRepository(connection, {
       tableName: 'entries',
       ...DAY_KEY_MAPPING,
-      columns: ['habit_id', 'day_index', 'value', 'rescued', 'skipped', 'id', 'updated_at'],
+      columns: ['habit_id', 'day_index', 'value', 'flags', 'id', 'updated_at'],
       toRow,
       fromRow,
     }),

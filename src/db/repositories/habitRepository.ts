@@ -57,7 +57,8 @@ function fromRow(row: ReturnType<typeof toRow>): Habit {
 export function createHabitRepository(connection: SqlConnection): HabitRepository {
   return createRecordRepository(connection, {
     tableName: 'habits',
-    keyColumns: ['id'],
+    keyPrefixColumns: [],
+    keyColumn: 'id',
     habitIdColumn: 'id',
     columns: [
       'id',
@@ -81,7 +82,8 @@ export function createHabitRepository(connection: SqlConnection): HabitRepositor
       'updated_at',
       'deleted_at',
     ],
-    toKeyValues: ({ id }: Pick<Habit, 'id'>) => [id],
+    toKeyPrefix: () => [],
+    toKeyValue: ({ id }: Pick<Habit, 'id'>) => id,
     toRow,
     fromRow,
   });

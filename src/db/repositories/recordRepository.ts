@@ -1,16 +1,18 @@
-import { groupBy, mapValues, range } from 'es-toolkit';
+import { groupBy, range } from 'es-toolkit';
 
 import type { SqlConnection, SqlValue } from '../sqlConnection';
 
 /** Maps one collection to its table. `Key` is the part of a record that identifies it. */
 export interface TableMapping<Item extends Key, Key, Row> {
   tableName: string;
-  /** One or two columns, of which the first holds text. */
-  keyColumns: readonly (keyof Row & string)[];
+  /** The columns of the primary key before `keyColumn`. Many rows share their values. */
+  keyPrefixColumns: readonly (keyof Row & string)[];
+  keyColumn: keyof Row & string;
   habitIdColumn: keyof Row & string;
   /** Every column but `is_pending`. */
   columns: readonly (keyof Row & string)[];
-  toKeyValues(key: Key): SqlValue[];
+  toKeyPrefix(key: Key): string[];
+  toKeyValue(key: Key): string | number;
   toRow(record: Item): Row;
   fromRow(row: Row): Item;
 }
@@ -42,9 +44,16 @@ export interface RecordRepository<Item, Key = Item> {
 /** Returns a query that turns one parameter, a JSON array of arrays, into rows. */
 function selectJsonRows(columnCount: number): string {
   const columns = range(columnCount).map((index) => `json_extract(item, '$[${index}]')`);
-  // Without MATERIALIZED, SQLite converts each array again for every column.
-  return `WITH items AS MATERIALIZED (SELECT jsonb(value) AS item FROM json_each(?))
-          SELECT ${columns.join(', ')} FROM items`;
+  // OFFSET stops SQLite from flattening the subquery, which would call jsonb for every column.
+  return `SELECT ${columns.join(', ')}
+          FROM (SELECT jsonb(value) AS item FROM json_each(?) LIMIT -1 OFFSET 0)`;
+}
+
+function getBounds<Value extends string | number>(values: Value[]): Value[] {
+  return [
+    values.reduce((lowest, value) => (value < lowest ? value : lowest)),
+    values.reduce((highest, value) => (value > highest ? value : highest)),
+  ];
 }
 
 // Rows cross the native boundary as JSON text in both directions. That is several times
@@ -54,47 +63,57 @@ export function createRecordRepository<
   Key,
   Row extends Record<string, SqlValue>,
 >(connection: SqlConnection, mapping: TableMapping<Item, Key, Row>): RecordRepository<Item, Key> {
-  const { tableName, keyColumns, habitIdColumn, columns } = mapping;
+  type StoredRow = Row & { is_pending: number };
+  const { tableName, keyPrefixColumns, keyColumn, habitIdColumn, columns } = mapping;
+  const keyColumns = [...keyPrefixColumns, keyColumn];
   const keyList = keyColumns.join(', ');
-  const storedKeyList = keyColumns.map((column) => `${tableName}.${column}`).join(', ');
+  const otherColumns = columns.filter((column) => !keyPrefixColumns.includes(column));
+  const jsonFields = [...columns, 'is_pending'].map((name) => `'${name}', ${name}`).join(', ');
+  // The + makes SQLite scan the range, which is empty for new records, instead of seeking each key.
+  const findCondition = [
+    ...keyPrefixColumns.map((column) => `${column} = ?`),
+    `${keyColumn} BETWEEN ? AND ?`,
+    `+${keyColumn} IN (SELECT value FROM json_each(?))`,
+  ].join(' AND ');
 
-  const jsonFields = [...columns, 'is_pending']
-    .map((column) => `'${column}', ${tableName}.${column}`)
-    .join(', ');
+  const toKeyValues = (key: Key) => [...mapping.toKeyPrefix(key), mapping.toKeyValue(key)];
+
+  /** A statement for each group binds the prefix once, instead of reading it from every row. */
+  function groupByKeyPrefix<Member extends Key>(members: readonly Member[]) {
+    const groups = groupBy(members, (member) => mapping.toKeyPrefix(member).join());
+    return Object.values(groups) as [Member, ...Member[]][];
+  }
 
   async function queryRows(clauses: string, parameters: SqlValue[]) {
     const rows = await connection.query<{ json: string }>(
-      `SELECT json_object(${jsonFields}) AS json FROM ${clauses}`,
+      `SELECT json_object(${jsonFields}) AS json FROM ${tableName} WHERE ${clauses}`,
       parameters,
     );
-    return rows.map(({ json }) => JSON.parse(json) as Row & { is_pending: number });
+    return rows.map(({ json }) => JSON.parse(json) as StoredRow);
   }
 
   async function listWhere(condition: string, parameters: SqlValue[], limit = -1) {
-    const clauses = `${tableName} WHERE ${condition} ORDER BY ${keyList} LIMIT ?`;
+    const clauses = `${condition} ORDER BY ${keyList} LIMIT ?`;
     return (await queryRows(clauses, [...parameters, limit])).map(mapping.fromRow);
   }
 
   async function findMany(keys: readonly Key[]) {
-    const keyValues = keys.map(mapping.toKeyValues);
-    const secondValuesByFirst = mapValues(
-      groupBy(keyValues, ([first]) => String(first)),
-      (group) => group.map(([, second]) => second),
-    );
-    const rows = await queryRows(
-      `json_each(?) AS first CROSS JOIN json_each(first.value) AS second
-       CROSS JOIN ${tableName}
-       ON (${storedKeyList}) = (${['first.key', 'second.value'].slice(0, keyColumns.length).join()})`,
-      [JSON.stringify(secondValuesByFirst)],
-    );
-    if (rows.length === 0) return keys.map(() => undefined);
-    const rowsByKey = new Map(
-      rows.map((row) => [keyColumns.map((column) => row[column]).join(), row]),
-    );
-    return keyValues.map((values) => {
-      const row = rowsByKey.get(values.join());
-      return row && { record: mapping.fromRow(row), isPending: row.is_pending === 1 };
-    });
+    const storedRecords = new Map<Key, StoredRecord<Item>>();
+    for (const group of groupByKeyPrefix(keys)) {
+      const keyValues = group.map(mapping.toKeyValue);
+      const rows = await queryRows(findCondition, [
+        ...mapping.toKeyPrefix(group[0]),
+        ...getBounds(keyValues),
+        JSON.stringify(keyValues),
+      ]);
+      const rowsByKeyValue = new Map<unknown, StoredRow>(rows.map((row) => [row[keyColumn], row]));
+      group.forEach((key, index) => {
+        const row = rowsByKeyValue.get(keyValues[index]);
+        if (row === undefined) return;
+        storedRecords.set(key, { record: mapping.fromRow(row), isPending: row.is_pending === 1 });
+      });
+    }
+    return keys.map((key) => storedRecords.get(key));
   }
 
   return {
@@ -111,7 +130,7 @@ export function createRecordRepository<
     listPending(limit, afterKey) {
       if (afterKey === undefined) return listWhere('is_pending = 1', [], limit);
       const condition = `is_pending = 1 AND (${keyList}) > (${keyColumns.map(() => '?').join()})`;
-      return listWhere(condition, mapping.toKeyValues(afterKey), limit);
+      return listWhere(condition, toKeyValues(afterKey), limit);
     },
     async countPending() {
       const [row] = await connection.query<{ row_count: number }>(
@@ -120,16 +139,19 @@ export function createRecordRepository<
       return row?.row_count ?? 0;
     },
     async save(records, isPending) {
-      if (records.length === 0) return;
-      const rows = records.map(mapping.toRow).map((row) => columns.map((column) => row[column]));
-      await connection.run(
-        `INSERT OR REPLACE INTO ${tableName} (${columns.join(', ')}, is_pending)
-         SELECT *, ? FROM (${selectJsonRows(columns.length)})`,
-        [Number(isPending), JSON.stringify(rows)],
-      );
+      const boundColumns = [...keyPrefixColumns, 'is_pending'];
+      for (const group of groupByKeyPrefix(records)) {
+        const rows = group.map(mapping.toRow).map((row) => otherColumns.map((name) => row[name]));
+        await connection.run(
+          `INSERT OR REPLACE INTO ${tableName} (${[...boundColumns, ...otherColumns].join(', ')})
+           SELECT ${boundColumns.map(() => '?').join()}, *
+           FROM (${selectJsonRows(otherColumns.length)})`,
+          [...mapping.toKeyPrefix(group[0]), Number(isPending), JSON.stringify(rows)],
+        );
+      }
     },
     acknowledge(records) {
-      const versions = records.map((record) => [...mapping.toKeyValues(record), record.updatedAt]);
+      const versions = records.map((record) => [...toKeyValues(record), record.updatedAt]);
       return connection.run(
         `UPDATE ${tableName} SET is_pending = 0 WHERE (${keyList}, updated_at) IN
          (${selectJsonRows(keyColumns.length + 1)})`,

@@ -7,10 +7,12 @@ export type ReminderRepository = RecordRepository<Reminder, Pick<Reminder, 'id'>
 export function createReminderRepository(connection: SqlConnection): ReminderRepository {
   return createRecordRepository(connection, {
     tableName: 'reminders',
-    keyColumns: ['id'],
+    keyPrefixColumns: [],
+    keyColumn: 'id',
     habitIdColumn: 'habit_id',
     columns: ['id', 'habit_id', 'time', 'updated_at', 'deleted_at'],
-    toKeyValues: ({ id }: Pick<Reminder, 'id'>) => [id],
+    toKeyPrefix: () => [],
+    toKeyValue: ({ id }: Pick<Reminder, 'id'>) => id,
     toRow: (reminder: Reminder) => ({
       id: reminder.id,
       habit_id: reminder.habitId,
