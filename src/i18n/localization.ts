@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 
 import { createInstance, type TFunction } from 'i18next';
+import { lru } from 'tiny-lru';
 
 import type { Weekday } from '../domain/calendar';
 import { en } from './en';
@@ -30,6 +31,19 @@ export interface Localization extends Formatter {
 /** Matches a supported language with its region, and leaves out any later subtag. */
 const SUPPORTED_TAG_PATTERN = /^(en|es)(-[A-Z]{2}|-\d{3})?\b/;
 
+/** About the texts of two screens. */
+const TEXT_CACHE_SIZE = 100;
+
+/** Cards and rows ask for the same texts on every render, and i18next builds each one anew. */
+function cacheTexts(translate: TFunction): TFunction {
+  const cache = lru<unknown>(TEXT_CACHE_SIZE);
+  return ((...parameters: Parameters<TFunction>) => {
+    const cacheKey = JSON.stringify(parameters);
+    if (!cache.has(cacheKey)) cache.set(cacheKey, translate(...parameters));
+    return cache.get(cacheKey);
+  }) as TFunction;
+}
+
 export function createLocalization(deviceLocale: DeviceLocale): Localization {
   const { languageTags, uses24HourClock } = deviceLocale;
   const languageTag =
@@ -46,5 +60,5 @@ export function createLocalization(deviceLocale: DeviceLocale): Localization {
   });
   // The built-in format constructs and keeps an Intl.NumberFormat for every distinct value.
   i18n.services.formatter?.add('number', formatter.formatNumber);
-  return { ...formatter, t: i18n.t, language, deviceLocale };
+  return { ...formatter, t: cacheTexts(i18n.t), language, deviceLocale };
 }
