@@ -16,7 +16,6 @@ export interface RecordLocation {
 export type ImportProblem =
   | {
       type:
-        | 'emptyFile'
         | 'fileTooLarge'
         | 'unzippedTooLarge'
         | 'tooManyRecords'
@@ -28,6 +27,7 @@ export type ImportProblem =
         | 'unzippedLoopFile'
         | 'unknownTable';
     }
+  | { type: 'emptyFile'; location?: LineLocation }
   | { type: 'unknownFormatVersion'; value: string }
   | { type: 'missingColumn'; field: string; location: LineLocation }
   | { type: 'unclosedQuote' | 'extraCells'; location: LineLocation }

@@ -101,3 +101,9 @@ export async function readCsvRows(
   }
   return rows;
 }
+
+/** Returns `rows` from the first one with several filled cells, or whole if there is none. */
+export function skipTitleRows(rows: CsvRow[]): CsvRow[] {
+  const index = rows.findIndex(({ cells }) => cells.filter(Boolean).length > 1);
+  return rows.slice(Math.max(index, 0));
+}

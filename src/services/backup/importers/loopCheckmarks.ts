@@ -1,7 +1,7 @@
 import { visitInChunks } from '../chunkedLoop';
 import type { ImportContext } from '../importedFile';
 import { type Column, createCellError, findColumn, getCell } from './columns';
-import type { CsvRow } from './csvRows';
+import { type CsvRow, skipTitleRows } from './csvRows';
 import { createDateReader } from './dateColumn';
 import { addSourceDay, type SourceDay, type SourceHabit } from './sourceHabit';
 
@@ -32,7 +32,7 @@ interface CheckmarkTable {
 }
 
 function readTable(allRows: CsvRow[]): CheckmarkTable {
-  const [header] = allRows;
+  const [header, ...rows] = skipTitleRows(allRows);
   const dateColumn = header && findColumn(header, ['date']);
   const valueColumn = header && findColumn(header, ['value']);
   if (!header || !dateColumn || !valueColumn) {
@@ -48,7 +48,7 @@ function readTable(allRows: CsvRow[]): CheckmarkTable {
   // Cells beyond the header are the rest of a note whose commas were not quoted.
   const readNote = (row: CsvRow) =>
     [getCell(row, noteColumn), ...row.cells.slice(header.cells.length)].filter(Boolean).join(', ');
-  return { rows: allRows.slice(1), dateColumn, valueColumn, readNote };
+  return { rows, dateColumn, valueColumn, readNote };
 }
 
 function readDayState(row: CsvRow, column: Column): DayState {

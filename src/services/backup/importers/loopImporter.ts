@@ -11,7 +11,7 @@ import {
   toKeyword,
 } from './columns';
 import { convertHabits } from './convertHabits';
-import { type CsvRow, DELIMITERS, readCsvRows } from './csvRows';
+import { type CsvRow, DELIMITERS, readCsvRows, skipTitleRows } from './csvRows';
 import { decodeText } from './decodeText';
 import { addCheckmarks } from './loopCheckmarks';
 import { createSourceHabit, type SourceGoal, type SourceHabit } from './sourceHabit';
@@ -99,8 +99,11 @@ export async function importLoop(bytes: Uint8Array, context: ImportContext): Pro
   }
 
   const habitsMember = [...members].find(([path]) => path.endsWith('Habits.csv'));
-  const [header, ...habitRows] = habitsMember ? await readMember(habitsMember) : [];
-  if (header === undefined) throw new ImportError({ type: 'unknownZip' });
+  if (habitsMember === undefined) throw new ImportError({ type: 'unknownZip' });
+  const [header, ...habitRows] = skipTitleRows(await readMember(habitsMember));
+  if (header === undefined) {
+    throw new ImportError({ type: 'emptyFile', location: { line: 1, member: habitsMember[0] } });
+  }
   const columns = findHabitColumns(header);
   const checkmarksByPosition = new Map(
     [...members].map((member) => [Number(MEMBER_PATTERN.exec(member[0])?.[1]), member]),

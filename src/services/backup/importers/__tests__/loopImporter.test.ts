@@ -177,3 +177,26 @@ test('a fractional amount is rounded down and appended to the note', async () =>
     },
   );
 });
+
+test('a title row above a header is skipped', async () => {
+  const zip = buildZip({
+    'Habits.csv': `My habits,,\n${LOOP_HEADER}\n001,${RUN}`,
+    '001 Run/Checkmarks.csv': 'Run\nDate,Value,Notes\n2027-01-13,YES_MANUAL,',
+  });
+  expect((await parseHabit(zip)).entries).toEqual({ '2027-01-13': 1 });
+});
+
+test('a check-in above the header is not taken for a title', async () => {
+  const zip = buildZip({
+    'Habits.csv': `${LOOP_HEADER}\n001,${RUN}`,
+    '001 Run/Checkmarks.csv': '2027-01-13,YES_MANUAL,\nDate,Value,Notes',
+  });
+  expect(await getProblem(zip)).toMatchObject({ type: 'invalidDate', value: 'Date' });
+});
+
+test('an empty Habits.csv is reported by name', async () => {
+  expect(await getProblem(buildZip({ 'Habits.csv': '' }))).toEqual({
+    type: 'emptyFile',
+    location: { line: 1, member: 'Habits.csv' },
+  });
+});
