@@ -16,9 +16,16 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const MIN_REGULAR_WIDTH = 300;
+const TITLE_PROPS = {
+  variant: 'header',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: FIXED_WIDTH_FONT_SCALE,
+} as const;
 
 interface ScreenHeaderProps {
   title?: string;
+  /** Follows the title, and stays whole when a long title is cut. */
+  titleSuffix?: string;
   /** `close` for a modal route. */
   backIcon?: 'chevron-left' | 'close';
   actions?: ReactNode;
@@ -26,7 +33,7 @@ interface ScreenHeaderProps {
 
 /** The header of a stack screen, with the button that goes back. */
 export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
-  const { title, backIcon = 'chevron-left', actions } = props;
+  const { title, titleSuffix, backIcon = 'chevron-left', actions } = props;
   const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useLocalization();
@@ -36,13 +43,13 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
       <IconButton icon={backIcon} label={backLabel} onPress={navigation.goBack} />
       <View style={styles.headerTitle}>
         {title !== undefined && (
-          <Text
-            role="heading"
-            variant="header"
-            numberOfLines={1}
-            maxFontSizeMultiplier={FIXED_WIDTH_FONT_SCALE}
-          >
+          <Text {...TITLE_PROPS} role="heading" style={styles.title}>
             {title}
+          </Text>
+        )}
+        {titleSuffix !== undefined && (
+          <Text {...TITLE_PROPS} style={styles.titleSuffix}>
+            · {titleSuffix}
           </Text>
         )}
       </View>
@@ -146,7 +153,9 @@ const useStyles = createThemedStyles((colours) => ({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
   },
-  headerTitle: { flex: 1, paddingRight: SPACING.md },
+  headerTitle: { flex: 1, flexDirection: 'row', gap: SPACING.xs, paddingRight: SPACING.md },
+  title: { flexShrink: 1 },
+  titleSuffix: { flexShrink: 0 },
   tabHeader: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   titleRow: {
     minHeight: MIN_TOUCH_SIZE,

@@ -16,7 +16,9 @@ export function StatisticsScreen({ route }: ScreenProps<'Statistics'>): ReactEle
   if (summary === undefined) return <MissingHabitScreen />;
 
   return (
-    <Screen header={<ScreenHeader title={`${summary.habit.name} · ${t('statistics.title')}`} />}>
+    <Screen
+      header={<ScreenHeader title={summary.habit.name} titleSuffix={t('statistics.title')} />}
+    >
       {summary.statistics.hasEnoughData ? (
         <>
           <RateCard summary={summary} />
