@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, Switch, TouchableRipple } from 'react-native-paper';
 
 import { useColours } from '../../theme/ThemeProvider';
 import { SPACING, SWATCHES } from '../../theme/tokens';
@@ -46,16 +46,25 @@ function RowContent(props: RowContentProps) {
   );
 }
 
-export function ListRow({
-  onPress,
-  ...content
-}: RowContentProps & { onPress?(): void }): ReactElement {
+interface ListRowProps extends RowContentProps {
+  onPress?(): void;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+}
+
+export function ListRow({ onPress, isBusy, ...content }: ListRowProps): ReactElement {
   const { secondaryText } = useColours();
   if (onPress === undefined) return <RowContent {...content} />;
   return (
-    <TouchableRipple role="button" onPress={() => onPress()}>
+    <TouchableRipple role="button" aria-busy={isBusy} disabled={isBusy} onPress={() => onPress()}>
       <RowContent
-        trailing={<Icon name="chevron-right" size={20} colour={secondaryText} />}
+        trailing={
+          isBusy ? (
+            <ActivityIndicator size={20} color={secondaryText} />
+          ) : (
+            <Icon name="chevron-right" size={20} colour={secondaryText} />
+          )
+        }
         {...content}
       />
     </TouchableRipple>

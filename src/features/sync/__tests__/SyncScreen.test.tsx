@@ -171,6 +171,16 @@ it('lets an Android user opt in', async () => {
   expect(countCloudHabits()).toBe(1);
 });
 
+it('shows that a change of Google account is under way', async () => {
+  const { device, pressButton } = await openSyncScreen({ dependencies: { platform: 'android' } });
+  jest.spyOn(device.cloudIdentity, 'requestToken').mockReturnValue(delay(1000).then(() => null));
+
+  await pressButton(/Use another Google account/);
+  await pressButton('Sync');
+
+  expect(screen.getByRole('button', { name: /Use another Google account/ })).toBeBusy();
+});
+
 it('warns that deleting cloud data does not cancel a subscription', async () => {
   const { pressButton } = await openSyncScreen();
 

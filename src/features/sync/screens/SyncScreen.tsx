@@ -84,6 +84,7 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>): ReactElement {
               icon="account-switch-outline"
               iconColour={SWATCHES.violet}
               title={t('sync.changeAccount')}
+              isBusy={activation.isPending}
               onPress={() => setIsAskingConsent(true)}
             />
           )}
