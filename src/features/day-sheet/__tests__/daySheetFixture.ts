@@ -15,6 +15,9 @@ export const read = buildHabit({
   startDate: '2027-01-10',
 });
 
+export const getValueField = () => screen.getByLabelText('Value');
+export const getNoteField = () => screen.getByLabelText('Note');
+
 /** Opens the sheet of the first habit, which is `read` by default, on `date`. */
 export async function openDaySheet(options: Partial<RecordSet> & { date?: string } = {}) {
   const { date = YESTERDAY, ...records } = options;
