@@ -43,12 +43,17 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
       <IconButton icon={backIcon} label={backLabel} onPress={navigation.goBack} />
       <View style={styles.headerTitle}>
         {title !== undefined && (
-          <Text {...TITLE_PROPS} role="heading" style={styles.title}>
+          <Text
+            {...TITLE_PROPS}
+            role="heading"
+            aria-label={titleSuffix && `${title}, ${titleSuffix}`}
+            style={styles.title}
+          >
             {title}
           </Text>
         )}
         {titleSuffix !== undefined && (
-          <Text {...TITLE_PROPS} style={styles.titleSuffix}>
+          <Text {...TITLE_PROPS} aria-hidden style={styles.titleSuffix}>
             · {titleSuffix}
           </Text>
         )}
