@@ -16,7 +16,7 @@ import { checkRecordCount } from '../fileLimits';
 import { ImportError } from '../importError';
 import { type ImportContext, type ImportedFile, listCountedAdjustments } from '../importedFile';
 import { countOrphans } from './countOrphans';
-import { parseFields } from './jsonRecords';
+import { parseFields, parseList } from './jsonRecords';
 
 /** Reads Yeartile's own backup file. */
 export async function importExportFile(
@@ -34,9 +34,9 @@ export async function importExportFile(
   const schemas = createFileRecordSchemas({ exportedAt, timeZone: context.timeZone });
 
   async function readNewestRecords<Name extends CollectionName>(list: Name) {
+    const records = await parseList(schemas[list], { list, items: file[list] }, context);
     const recordsByKey = new Map<string, RecordByCollection[Name]>();
-    await visitInChunks(file[list], context.yieldToUi, (item, index) => {
-      const record = parseFields(schemas[list], item, { list, number: index + 1 });
+    await visitInChunks(records, context.yieldToUi, (record) => {
       const key = getRecordKey(record);
       const previousUpdatedAt = recordsByKey.get(key)?.updatedAt ?? '';
       if (record.updatedAt >= previousUpdatedAt) recordsByKey.set(key, record);
