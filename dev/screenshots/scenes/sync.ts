@@ -83,6 +83,14 @@ const refuseGrandfathering: Step = (page) =>
     billing.getPurchaseProof = () => Promise.resolve({ kind: 'playInstall' });
   });
 
+/** The account chooser never answers. */
+const startAccountChange: Step = async (page, t) => {
+  await page.evaluate(() => {
+    yeartileDev.standIns.cloudIdentity.requestToken = () => new Promise(() => undefined);
+  });
+  await pressButton(page, t('sync.changeAccount'));
+};
+
 const switchOff: Step = (page) => page.getByRole('switch').click();
 const switchOn: Step = (page, t) => pressButton(page, t('sync.turnOn'));
 const openDeletion: Step = (page, t) => pressButton(page, t('sync.deletion.title'));
@@ -115,6 +123,7 @@ export const scenes: Scene[] = [
   ),
   createScene('account-changed', [setAccount('second')]),
   createScene('consent', [setAccount('second'), switchOn]),
+  createScene('changing-account', [startAccountChange, confirmConsent], ANDROID_SETUP),
   createScene('enable-failed', [setAccount('second'), goOffline, switchOn, confirmConsent]),
   createScene('delete', [openDeletion]),
   createScene('delete-grandfathered', [openDeletion], GRANDFATHERED_SETUP),

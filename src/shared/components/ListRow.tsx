@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Switch, TouchableRipple } from 'react-native-paper';
 
+import { useLocalization } from '../../i18n/LocalizationContext';
 import { useColours } from '../../theme/ThemeProvider';
 import { SPACING, SWATCHES } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -53,19 +54,17 @@ interface ListRowProps extends RowContentProps {
 }
 
 export function ListRow({ onPress, isBusy, ...content }: ListRowProps): ReactElement {
+  const { t } = useLocalization();
   const { secondaryText } = useColours();
   if (onPress === undefined) return <RowContent {...content} />;
+  const { trailing = <Icon name="chevron-right" size={20} colour={secondaryText} /> } = content;
   return (
     <TouchableRipple role="button" aria-busy={isBusy} disabled={isBusy} onPress={() => onPress()}>
       <RowContent
-        trailing={
-          isBusy ? (
-            <ActivityIndicator size={20} color={secondaryText} />
-          ) : (
-            <Icon name="chevron-right" size={20} colour={secondaryText} />
-          )
-        }
         {...content}
+        trailing={
+          isBusy ? <ActivityIndicator size={20} aria-label={t('common.loading')} /> : trailing
+        }
       />
     </TouchableRipple>
   );

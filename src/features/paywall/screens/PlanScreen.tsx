@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { isSubscriptionStatus } from '../../../domain/entitlement';
 import { useLocalization } from '../../../i18n/LocalizationContext';
@@ -64,7 +63,8 @@ export function PlanScreen(): ReactElement {
           iconColour={SWATCHES.sky}
           title={t('paywall.restore')}
           subtitle={t('paywall.plan.restoreHint')}
-          trailing={isRestoring && <ActivityIndicator size={18} aria-label={t('common.loading')} />}
+          trailing={null}
+          isBusy={isRestoring}
           onPress={restorePurchases}
         />
       </ListSection>

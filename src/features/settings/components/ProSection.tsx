@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { useLocalization } from '../../../i18n/LocalizationContext';
 import { ListRow } from '../../../shared/components/ListRow';
@@ -29,9 +28,7 @@ export function ProSection(): ReactElement {
         icon="restore"
         iconColour={SWATCHES.teal}
         title={t('paywall.restore')}
-        {...(isRestoring && {
-          trailing: <ActivityIndicator size={20} aria-label={t('common.loading')} />,
-        })}
+        isBusy={isRestoring}
         onPress={restorePurchases}
       />
     </ListSection>
